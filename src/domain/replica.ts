@@ -1,0 +1,76 @@
+export interface ReplicaRecord {
+  id: number;
+  updatedAt: string;
+  /** Normalized text that starts with the record's name. It is also the sort key. */
+  searchText: string;
+}
+
+/** The record with id `n` is at offset `n % chunkSize` of chunk `n / chunkSize`. */
+export type Chunk<T> = readonly (T | null)[];
+
+/**
+ * An immutable local copy of a server list. A change replaces only the chunks that it touches,
+ * so only those are stored and indexed again.
+ */
+export interface Replica<T extends ReplicaRecord> {
+  chunkSize: number;
+  chunks: Readonly<Record<number, Chunk<T>>>;
+  sortedRecords: readonly T[];
+  /** The highest `updatedAt` of the last complete sync, or null before the first one. */
+  checkpoint: string | null;
+}
+
+function compareRecords(left: ReplicaRecord, right: ReplicaRecord): number {
+  if (left.searchText === right.searchText) return left.id - right.id;
+  return left.searchText < right.searchText ? -1 : 1;
+}
+
+function findInsertionIndex(sortedRecords: readonly ReplicaRecord[], record: ReplicaRecord): number {
+  let lowIndex = 0;
+  let highIndex = sortedRecords.length;
+  while (lowIndex < highIndex) {
+    const middleIndex = Math.floor((lowIndex + highIndex) / 2);
+    const middleRecord = sortedRecords[middleIndex];
+    if (middleRecord && compareRecords(middleRecord, record) < 0) lowIndex = middleIndex + 1;
+    else highIndex = middleIndex;
+  }
+  return lowIndex;
+}
+
+export function createReplica<T extends ReplicaRecord>(
+  chunkSize: number,
+  chunks: Replica<T>['chunks'] = {},
+  checkpoint: string | null = null,
+): Replica<T> {
+  const records = Object.values(chunks).flatMap((chunk) => chunk.filter((record) => record !== null));
+  return { chunkSize, chunks, sortedRecords: records.sort(compareRecords), checkpoint };
+}
+
+export function findRecord<T extends ReplicaRecord>(replica: Replica<T>, id: number): T | undefined {
+  return replica.chunks[Math.floor(id / replica.chunkSize)]?.[id % replica.chunkSize] ?? undefined;
+}
+
+/** Adds or replaces `records`, whose ids are distinct. A record never replaces a newer version. */
+export function mergeRecords<T extends ReplicaRecord>(
+  replica: Replica<T>,
+  records: readonly T[],
+): Replica<T> {
+  const newerRecords = records.filter(
+    (record) => record.updatedAt > (findRecord(replica, record.id)?.updatedAt ?? ''),
+  );
+  if (newerRecords.length === 0) return replica;
+
+  const { chunkSize } = replica;
+  const chunks = { ...replica.chunks };
+  const newerIds = new Set(newerRecords.map((record) => record.id));
+  const sortedRecords = replica.sortedRecords.filter((record) => !newerIds.has(record.id));
+
+  for (const record of newerRecords) {
+    const chunkIndex = Math.floor(record.id / chunkSize);
+    const chunk = chunks[chunkIndex]?.slice() ?? new Array<T | null>(chunkSize).fill(null);
+    chunk[record.id % chunkSize] = record;
+    chunks[chunkIndex] = chunk;
+    sortedRecords.splice(findInsertionIndex(sortedRecords, record), 0, record);
+  }
+  return { ...replica, chunks, sortedRecords };
+}
