@@ -1,0 +1,107 @@
+use serde::{Deserialize, Serialize};
+use utoipa::ToSchema;
+
+use crate::customers::models::CustomerStatus;
+use crate::time::Timestamp;
+use crate::users::models::Role;
+
+/// One sign-in. Its tokens stop working as soon as its row is deleted.
+#[derive(Clone, Debug, sqlx::FromRow)]
+pub struct AuthSession {
+    pub id: String,
+    #[sqlx(json)]
+    pub account: Account,
+    pub last_used_at: Timestamp,
+}
+
+#[derive(Clone, Debug, Deserialize)]
+#[serde(rename_all = "snake_case")]
+pub enum Account {
+    Staff(StaffUser),
+    Customer(CustomerUser),
+}
+
+impl Account {
+    pub fn id(&self) -> AccountId {
+        match self {
+            Self::Staff(user) => AccountId::Staff(user.id),
+            Self::Customer(customer) => AccountId::Customer(customer.id),
+        }
+    }
+}
+
+/// Maps to a pair of `user_id` and `customer_id` columns, of which exactly one is set.
+#[derive(Clone, Copy, Debug, PartialEq, Eq, Hash)]
+pub enum AccountId {
+    Staff(i64),
+    Customer(i64),
+}
+
+impl AccountId {
+    pub fn user_id(self) -> Option<i64> {
+        match self {
+            Self::Staff(id) => Some(id),
+            Self::Customer(_) => None,
+        }
+    }
+
+    pub fn customer_id(self) -> Option<i64> {
+        match self {
+            Self::Staff(_) => None,
+            Self::Customer(id) => Some(id),
+        }
+    }
+}
+
+/// The signed-in administrator or store manager.
+#[derive(Clone, Debug, Serialize, Deserialize, ToSchema)]
+#[schema(as = StaffProfile)]
+pub struct StaffUser {
+    pub id: i64,
+    pub username: String,
+    pub email: String,
+    pub role: Role,
+}
+
+/// The signed-in administrator.
+pub struct AdminUser(pub StaffUser);
+
+/// The signed-in customer, who may still be pending.
+#[derive(Clone, Debug, Deserialize)]
+pub struct CustomerUser {
+    pub id: i64,
+    pub name: String,
+    pub status: CustomerStatus,
+}
+
+#[derive(PartialEq, sqlx::FromRow)]
+pub struct StaffCredentials {
+    pub id: i64,
+    pub role: Role,
+    pub password_hash: String,
+    pub two_factor_enabled: bool,
+}
+
+#[derive(PartialEq, sqlx::FromRow)]
+pub struct CustomerCredentials {
+    pub id: i64,
+    pub password_hash: Option<String>,
+}
+
+#[derive(Deserialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct LoginRequest {
+    pub username: String,
+    /// Accepted with or without its spaces.
+    pub application_password: String,
+}
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct LoginResponse {
+    pub token: String,
+    pub role: Role,
+    pub two_factor_required: bool,
+    /// Valid only for `POST /auth/logout`, so a client may keep it after an offline sign-out.
+    pub revocation_token: String,
+}

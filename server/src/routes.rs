@@ -1,0 +1,34 @@
+//! Every route of the API, grouped by the token that it demands.
+
+use utoipa_actix_web::service_config::ServiceConfig;
+
+use crate::auth::Access;
+use crate::{auth, brands, categories, customers, health, orders, products, rates, settings};
+
+/// Registers the routes of one access level. The router and the OpenAPI document both call this.
+pub fn configure_routes(access: Access, config: &mut ServiceConfig) {
+    match access {
+        Access::Public => {
+            auth::configure_public_routes(config);
+            health::configure_public_routes(config);
+        }
+        Access::SignOut => auth::configure_sign_out_routes(config),
+        Access::Customer => auth::configure_customer_routes(config),
+        Access::StaffOrCustomer => {}
+        Access::Admin => {
+            brands::configure_admin_routes(config);
+            rates::configure_admin_routes(config);
+            settings::configure_admin_routes(config);
+        }
+        Access::Staff => {
+            auth::configure_staff_routes(config);
+            brands::configure_staff_routes(config);
+            categories::configure_staff_routes(config);
+            customers::configure_staff_routes(config);
+            orders::configure_staff_routes(config);
+            products::configure_staff_routes(config);
+            rates::configure_staff_routes(config);
+            settings::configure_staff_routes(config);
+        }
+    }
+}

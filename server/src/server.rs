@@ -1,0 +1,90 @@
+//! Binds the listener and assembles the Actix application.
+
+use std::net::{SocketAddr, TcpListener};
+use std::sync::Arc;
+use std::time::Duration;
+
+use actix_web::dev::{Server, ServerHandle};
+use actix_web::middleware::{Compress, from_fn};
+use actix_web::web::Data;
+use actix_web::{App, HttpServer};
+use anyhow::{Context, Result, ensure};
+use rustls::pki_types::pem::PemObject;
+use rustls::pki_types::{CertificateDer, PrivateKeyDer};
+
+use crate::config::{Config, TlsConfig};
+use crate::http::compression::{mark_uncompressed_reply, remove_identity_encoding};
+use crate::http::router::mount_routes;
+use crate::state::AppState;
+use crate::time::Clock;
+
+/// Long enough that a phone does not repeat the TLS handshake between two screens.
+const KEEP_ALIVE_TIMEOUT: Duration = Duration::from_secs(75);
+
+pub struct ApiServer {
+    pub address: SocketAddr,
+    pub state: Data<AppState>,
+    server: Server,
+}
+
+impl ApiServer {
+    pub async fn bind(config: Config, clock: Arc<dyn Clock>) -> Result<Self> {
+        let bind_address = config.bind_address;
+        let tls_config = config.tls.as_ref().map(load_tls_config).transpose()?;
+        ensure!(
+            tls_config.is_some() || bind_address.ip().is_loopback(),
+            "GRANEL_BIND_ADDRESS must be a loopback address unless GRANEL_TLS_CERT and \
+             GRANEL_TLS_KEY are set, got {bind_address}"
+        );
+        let state = Data::new(AppState::open(config, clock).await?);
+        let listener = TcpListener::bind(bind_address)
+            .with_context(|| format!("cannot listen on GRANEL_BIND_ADDRESS {bind_address}"))?;
+        let address = listener.local_addr()?;
+
+        let worker_state = state.clone();
+        let server = HttpServer::new(move || {
+            App::new()
+                .app_data(worker_state.clone())
+                .configure(mount_routes)
+                .wrap(from_fn(mark_uncompressed_reply))
+                .wrap(Compress::default())
+                .wrap(from_fn(remove_identity_encoding))
+        })
+        .keep_alive(KEEP_ALIVE_TIMEOUT)
+        .tcp_nodelay(true);
+        let server = match tls_config {
+            Some(tls_config) => server.listen_rustls_0_23(listener, tls_config)?,
+            None => server.listen(listener)?,
+        };
+        Ok(Self {
+            address,
+            state,
+            server: server.run(),
+        })
+    }
+
+    pub fn handle(&self) -> ServerHandle {
+        self.server.handle()
+    }
+
+    /// Serves until SIGINT, SIGTERM or a stop through [`Self::handle`].
+    pub async fn run_until_stopped(self) -> std::io::Result<()> {
+        self.server.await?;
+        self.state.database.close().await;
+        Ok(())
+    }
+}
+
+fn load_tls_config(tls: &TlsConfig) -> Result<rustls::ServerConfig> {
+    let certificates = CertificateDer::pem_file_iter(&tls.certificate_path)
+        .and_then(Iterator::collect)
+        .with_context(|| format!("cannot read GRANEL_TLS_CERT {:?}", tls.certificate_path))?;
+    let key = PrivateKeyDer::from_pem_file(&tls.key_path)
+        .with_context(|| format!("cannot read GRANEL_TLS_KEY {:?}", tls.key_path))?;
+    let provider = Arc::new(rustls::crypto::aws_lc_rs::default_provider());
+    rustls::ServerConfig::builder_with_provider(provider)
+        .with_safe_default_protocol_versions()?
+        .with_no_client_auth()
+        .with_single_cert(certificates, key)
+        .context("GRANEL_TLS_CERT and GRANEL_TLS_KEY must be a matching certificate and key")
+}

@@ -1,0 +1,22 @@
+//! Text normalization for search, sorting and uniqueness.
+
+use unicode_normalization::UnicodeNormalization;
+
+/// Removes accents and case. The app applies the same steps, so both find the same records.
+pub fn normalize_search_text(text: &str) -> String {
+    text.nfd()
+        .filter(|character| !('\u{300}'..='\u{36f}').contains(character))
+        .collect::<String>()
+        .to_lowercase()
+}
+
+/// Builds a `search_text` column from a record's searchable fields.
+pub fn build_search_text(fields: &[Option<&str>]) -> String {
+    let present_fields: Vec<&str> = fields.iter().flatten().copied().collect();
+    normalize_search_text(&present_fields.join(" "))
+}
+
+/// Builds a `*_key` column: equal for texts that differ only in case or surrounding whitespace.
+pub fn build_unique_key(text: &str) -> String {
+    text.trim().to_lowercase().nfc().collect()
+}

@@ -1,0 +1,40 @@
+use serde::{Deserialize, Serialize};
+use utoipa::ToSchema;
+
+use crate::validation::{FieldErrors, validate_email, validate_name};
+
+#[derive(
+    Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema, sqlx::Type, clap::ValueEnum,
+)]
+#[serde(rename_all = "snake_case")]
+#[sqlx(rename_all = "snake_case")]
+#[value(rename_all = "snake_case")]
+pub enum Role {
+    Admin,
+    ShopManager,
+}
+
+#[derive(clap::Args)]
+pub struct NewUser {
+    /// The name to sign in with
+    #[arg(long)]
+    pub username: String,
+    /// The address for sign-in codes and missed alerts
+    #[arg(long)]
+    pub email: String,
+    /// A shop_manager cannot change store-wide settings
+    #[arg(long)]
+    pub role: Role,
+    /// Demand an emailed code at each sign-in
+    #[arg(long)]
+    pub two_factor: bool,
+}
+
+impl NewUser {
+    pub fn validate_fields(&mut self) -> FieldErrors {
+        let mut errors = FieldErrors::default();
+        errors.check_field("username", validate_name(&mut self.username));
+        errors.check_field("email", validate_email(&mut self.email));
+        errors
+    }
+}
