@@ -19,17 +19,17 @@ pub const CUSTOMERS: RecordSource = RecordSource {
         'allowedZones', json(allowed_zones), 'paymentMethod', payment_method, 'rateId', rate_id,
         'recentProductIds', json(recent_product_ids),
         'createdAt', created_at, 'updatedAt', updated_at,
-        'brandDiscounts', (
+        'brandDiscounts', json((
             SELECT json_group_array(json_object('brandId', brand_id, 'percent', percent))
-            FROM brand_discounts WHERE customer_id = customers.id),
-        'categoryDiscounts', (
+            FROM brand_discounts WHERE customer_id = customers.id)),
+        'categoryDiscounts', json((
             SELECT json_group_array(json_object('categoryId', category_id, 'percent', percent))
-            FROM category_discounts WHERE customer_id = customers.id),
+            FROM category_discounts WHERE customer_id = customers.id)),
         'lastOrder', json((
-            SELECT json_object('id', id, 'createdAt', created_at, 'total', total, 'lines', (
+            SELECT json_object('id', id, 'createdAt', created_at, 'total', total, 'lines', json((
                 SELECT json_group_array(json_object(
                     'productId', product_id, 'name', name, 'sku', sku, 'qty', qty))
-                FROM order_lines WHERE order_id = orders.id))
+                FROM order_lines WHERE order_id = orders.id)))
             FROM orders WHERE customer_id = customers.id AND status <> 'cancelled'
             ORDER BY created_at DESC, id DESC LIMIT 1)))",
     sort_order: SortOrder::Ascending("sort_company"),

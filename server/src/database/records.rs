@@ -23,7 +23,8 @@ pub struct RecordSource {
     /// Names the record in error messages.
     pub record_name: &'static str,
     pub table: &'static str,
-    /// An SQL expression over one row of `table` that gives the record as JSON.
+    /// An SQL expression over one row of `table` that gives the record as JSON. A subquery's
+    /// result nests as a string unless it is wrapped in `json(…)`.
     pub record_json: &'static str,
     pub sort_order: SortOrder,
     pub resource: ChangedResource,

@@ -19,13 +19,13 @@ pub const ORDERS: RecordSource = RecordSource {
         'proformaDiscountAmount', proforma_amount, 'total', total,
         'createdBy', json_object('type', author_type, 'id', author_id, 'name', author_name),
         'createdAt', created_at, 'updatedAt', updated_at,
-        'lines', (
+        'lines', json((
             SELECT json_group_array(json_object(
                 'productId', product_id, 'name', name, 'sku', sku, 'brandId', brand_id,
                 'brandName', brand_name, 'qty', qty, 'unitsPerCase', units_per_case,
                 'listPrice', list_price, 'discountPercent', discount_percent,
                 'priceSource', price_source, 'unitPrice', unit_price, 'lineTotal', line_total))
-            FROM order_lines WHERE order_id = orders.id))",
+            FROM order_lines WHERE order_id = orders.id)))",
     sort_order: SortOrder::Descending("created_at"),
     resource: ChangedResource::Orders,
 };

@@ -15,20 +15,21 @@ use crate::validation::{FieldErrors, Violation};
 pub const PRODUCTS: RecordSource = RecordSource {
     record_name: "product",
     table: "products",
-    record_json: "json_object(
+    record_json:
+        "json_object(
         'id', id, 'name', name, 'sku', sku, 'ean', ean, 'brandId', brand_id, 'price', price,
         'stock', stock, 'unitsPerCase', units_per_case, 'status', status, 'updatedAt', updated_at,
-        'categoryIds', (
+        'categoryIds', json((
             SELECT json_group_array(category_id)
-            FROM product_categories WHERE product_id = products.id),
-        'ratePrices', (
+            FROM product_categories WHERE product_id = products.id)),
+        'ratePrices', json((
             SELECT json_group_array(json_object('rateId', rate_id, 'price', price))
-            FROM product_rate_prices WHERE product_id = products.id),
-        'images', (
+            FROM product_rate_prices WHERE product_id = products.id)),
+        'images', json((
             SELECT json_group_array(json_object(
                 'id', id, 'src', '/media/' || file_name,
                 'thumbnailSrc', '/media/' || thumbnail_file_name, 'position', position))
-            FROM (SELECT * FROM product_images WHERE product_id = products.id ORDER BY position)))",
+            FROM (SELECT * FROM product_images WHERE product_id = products.id ORDER BY position))))",
     sort_order: SortOrder::Ascending("sort_name"),
     resource: ChangedResource::Products,
 };

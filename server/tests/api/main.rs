@@ -1,1 +1,22 @@
+//! The server's tests. They form one binary, which links once.
 
+mod auth;
+mod authorization;
+mod barcodes;
+mod brands;
+mod categories;
+mod cli;
+mod config;
+mod customers;
+mod database;
+mod http;
+mod money;
+mod openapi;
+mod orders;
+mod paging;
+mod pricing;
+mod products;
+mod rates;
+mod search;
+mod settings;
+mod support;
