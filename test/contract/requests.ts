@@ -1,0 +1,16 @@
+import type { NewBrand, NewCustomer, NewOrder, NewProduct } from '../../src/services/api/schema';
+
+// Each test has a new store, in which the first record of every kind gets id 1.
+
+export const NEW_BRAND: NewBrand = { name: 'Valdeluna', minOrder: '0' };
+export const NEW_PRODUCT: NewProduct = { name: 'Picual 2 L', sku: 'VL-1020', brandId: 1, price: '20' };
+export const NEW_CUSTOMER: NewCustomer = {
+  name: 'Yaiza Bethencourt',
+  company: 'Ultramarinos Tajinaste',
+  zone: 'canarias',
+};
+export const NEW_ORDER: NewOrder = {
+  customerId: 1,
+  lines: [{ productId: 1, qty: 3 }],
+  expectedTotal: '60.00',
+};
