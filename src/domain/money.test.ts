@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { calculatePercentage, parseDecimal, serializeDecimal } from './money';
 
 const centsArbitrary = fc.integer({ min: 0, max: 9_999_999_999 });

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createReplica, findRecord, mergeRecords } from './replica';
 
 function buildRecord(id, searchText, day = 1) {
