@@ -5,6 +5,7 @@ use std::path::PathBuf;
 use std::time::Duration;
 
 use anyhow::{Context, Result, bail, ensure};
+use chrono::TimeDelta;
 use lettre::message::Mailbox;
 use url::Url;
 
@@ -20,8 +21,40 @@ pub struct Config {
     pub tls: Option<TlsConfig>,
     pub mail: Option<MailConfig>,
     pub push_relay_url: Option<Url>,
+    /// The bearer token of a relay that demands one.
+    pub push_relay_token: Option<String>,
     /// How long a write waits for the database before it answers `store_busy`.
     pub write_timeout: Duration,
+    pub timings: Timings,
+}
+
+/// The network timeouts and intervals of notification delivery. No variable sets them.
+#[derive(Clone, Copy)]
+pub struct Timings {
+    /// How long a new stream may take to send its `subscribe` frame.
+    pub subscribe_timeout: Duration,
+    pub heartbeat_interval: Duration,
+    pub stream_idle_timeout: Duration,
+    /// How long a push to a device with an open stream waits for that device's acknowledgement.
+    pub acknowledgement_timeout: TimeDelta,
+    /// How often the relay senders and the email fallback look for deliveries that became due.
+    pub delivery_poll_interval: Duration,
+    pub relay_timeout: Duration,
+    pub mail_timeout: Duration,
+}
+
+impl Default for Timings {
+    fn default() -> Self {
+        Self {
+            subscribe_timeout: Duration::from_secs(5),
+            heartbeat_interval: Duration::from_secs(25),
+            stream_idle_timeout: Duration::from_secs(60),
+            acknowledgement_timeout: TimeDelta::seconds(5),
+            delivery_poll_interval: Duration::from_millis(500),
+            relay_timeout: Duration::from_secs(10),
+            mail_timeout: Duration::from_secs(10),
+        }
+    }
 }
 
 #[derive(Clone)]
@@ -70,7 +103,9 @@ impl Config {
             push_relay_url: get_value("GRANEL_PUSH_RELAY_URL")
                 .map(|url| parse_relay_url(&url))
                 .transpose()?,
+            push_relay_token: get_value("GRANEL_PUSH_RELAY_TOKEN"),
             write_timeout: WRITE_TIMEOUT,
+            timings: Timings::default(),
         })
     }
 }

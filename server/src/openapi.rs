@@ -11,13 +11,22 @@ use crate::auth::Access;
 use crate::database::ChangedResource;
 use crate::error::{PROBLEM_CONTENT_TYPE, Problem};
 use crate::http::router::iter_operations;
+use crate::notifications::models::{NotificationKind, PushPayload};
+use crate::notifications::stream::frames::{ClientFrame, ServerFrame};
 use crate::routes::configure_routes;
 
 /// `components` lists the schemas that no request or reply body refers to.
 #[derive(OpenApi)]
 #[openapi(
     info(title = "Granel API"),
-    components(schemas(ChangedResource, Problem))
+    components(schemas(
+        ChangedResource,
+        ClientFrame,
+        NotificationKind,
+        Problem,
+        PushPayload,
+        ServerFrame
+    ))
 )]
 struct BaseDocument;
 

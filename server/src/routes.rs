@@ -3,7 +3,10 @@
 use utoipa_actix_web::service_config::ServiceConfig;
 
 use crate::auth::Access;
-use crate::{auth, brands, categories, customers, health, orders, products, rates, settings};
+use crate::{
+    auth, brands, carts, categories, customers, dashboard, devices, health, notifications, orders,
+    products, push_messages, rates, settings, storefront, tickets,
+};
 
 /// Registers the routes of one access level. The router and the OpenAPI document both call this.
 pub fn configure_routes(access: Access, config: &mut ServiceConfig) {
@@ -11,9 +14,17 @@ pub fn configure_routes(access: Access, config: &mut ServiceConfig) {
         Access::Public => {
             auth::configure_public_routes(config);
             health::configure_public_routes(config);
+            notifications::configure_public_routes(config);
+            storefront::configure_public_routes(config);
         }
         Access::SignOut => auth::configure_sign_out_routes(config),
-        Access::Customer => auth::configure_customer_routes(config),
+        Access::Customer => {
+            auth::configure_customer_routes(config);
+            carts::configure_customer_routes(config);
+            devices::configure_customer_routes(config);
+            notifications::configure_customer_routes(config);
+            storefront::configure_customer_routes(config);
+        }
         Access::StaffOrCustomer => {}
         Access::Admin => {
             brands::configure_admin_routes(config);
@@ -23,12 +34,18 @@ pub fn configure_routes(access: Access, config: &mut ServiceConfig) {
         Access::Staff => {
             auth::configure_staff_routes(config);
             brands::configure_staff_routes(config);
+            carts::configure_staff_routes(config);
             categories::configure_staff_routes(config);
             customers::configure_staff_routes(config);
+            dashboard::configure_staff_routes(config);
+            devices::configure_staff_routes(config);
+            notifications::configure_staff_routes(config);
             orders::configure_staff_routes(config);
             products::configure_staff_routes(config);
+            push_messages::configure_staff_routes(config);
             rates::configure_staff_routes(config);
             settings::configure_staff_routes(config);
+            tickets::configure_staff_routes(config);
         }
     }
 }

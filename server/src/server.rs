@@ -11,10 +11,15 @@ use actix_web::{App, HttpServer};
 use anyhow::{Context, Result, ensure};
 use rustls::pki_types::pem::PemObject;
 use rustls::pki_types::{CertificateDer, PrivateKeyDer};
+use tokio::signal::unix::{Signal, SignalKind, signal};
+use tokio::task::JoinSet;
+use tokio_cron_scheduler::JobScheduler;
 
 use crate::config::{Config, TlsConfig};
 use crate::http::compression::{mark_uncompressed_reply, remove_identity_encoding};
 use crate::http::router::mount_routes;
+use crate::notifications::retention::start_retention_scheduler;
+use crate::notifications::spawn_delivery_tasks;
 use crate::state::AppState;
 use crate::time::Clock;
 
@@ -25,6 +30,8 @@ pub struct ApiServer {
     pub address: SocketAddr,
     pub state: Data<AppState>,
     server: Server,
+    background_tasks: JoinSet<()>,
+    retention_scheduler: JobScheduler,
 }
 
 impl ApiServer {
@@ -56,7 +63,13 @@ impl ApiServer {
             Some(tls_config) => server.listen_rustls_0_23(listener, tls_config)?,
             None => server.listen(listener)?,
         };
+
+        let mut background_tasks = spawn_delivery_tasks(state.clone().into_inner())?;
+        let sigterm = signal(SignalKind::terminate())?;
+        background_tasks.spawn(close_streams_on_signal(sigterm, state.clone()));
         Ok(Self {
+            background_tasks,
+            retention_scheduler: start_retention_scheduler(state.database.clone()).await?,
             address,
             state,
             server: server.run(),
@@ -68,11 +81,19 @@ impl ApiServer {
     }
 
     /// Serves until SIGINT, SIGTERM or a stop through [`Self::handle`].
-    pub async fn run_until_stopped(self) -> std::io::Result<()> {
+    pub async fn run_until_stopped(mut self) -> Result<()> {
         self.server.await?;
+        self.background_tasks.shutdown().await;
+        self.retention_scheduler.shutdown().await?;
         self.state.database.close().await;
         Ok(())
     }
+}
+
+/// A graceful shutdown waits for open connections, and a stream never ends by itself.
+async fn close_streams_on_signal(mut signal: Signal, state: Data<AppState>) {
+    signal.recv().await;
+    state.stream_hub.close_streams();
 }
 
 fn load_tls_config(tls: &TlsConfig) -> Result<rustls::ServerConfig> {

@@ -20,3 +20,20 @@ pub fn build_search_text(fields: &[Option<&str>]) -> String {
 pub fn build_unique_key(text: &str) -> String {
     text.trim().to_lowercase().nfc().collect()
 }
+
+/// Replaces each run of whitespace, line breaks included, with one space. Keeps U+00A0.
+pub fn collapse_whitespace(text: &str) -> String {
+    let words: Vec<&str> = text
+        .split(|character: char| character.is_whitespace() && character != '\u{a0}')
+        .filter(|word| !word.is_empty())
+        .collect();
+    words.join(" ")
+}
+
+/// Truncates `text` to `max_length` code points, and marks a truncation with an ellipsis.
+pub fn build_excerpt(text: &str, max_length: usize) -> String {
+    match text.char_indices().nth(max_length) {
+        Some((end_index, _)) => format!("{}…", text[..end_index].trim_end()),
+        None => text.to_owned(),
+    }
+}

@@ -15,6 +15,8 @@ pub const MAX_NAME_LENGTH: usize = 200;
 pub const MAX_NOTE_LENGTH: usize = 5_000;
 pub const QTY_RANGE: RangeInclusive<i64> = 1..=99_999;
 const MAX_EMAIL_LENGTH: usize = 254;
+const MIN_PASSWORD_LENGTH: usize = 8;
+const MAX_PASSWORD_LENGTH: usize = 200;
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, ToSchema)]
 #[serde(rename_all = "snake_case")]
@@ -160,6 +162,15 @@ pub fn validate_email(email: &mut String) -> Result<(), Violation> {
             "must be an email address",
         )),
     }
+}
+
+/// For a password that a customer chooses. It is not trimmed.
+pub fn validate_password(password: &str) -> Result<(), Violation> {
+    if password.chars().count() < MIN_PASSWORD_LENGTH {
+        let message = format!("must have at least {MIN_PASSWORD_LENGTH} characters");
+        return Err(Violation::new(FieldErrorCode::TooShort, message));
+    }
+    validate_text(password, MAX_PASSWORD_LENGTH)
 }
 
 /// Clears blank text, and applies `validate` to any other.

@@ -5,7 +5,8 @@ use std::future::{Ready, ready};
 use actix_web::dev::Payload;
 use actix_web::{FromRequest, HttpMessage, HttpRequest};
 
-use super::models::{Account, AdminUser, AuthSession, CustomerUser, StaffUser};
+use super::models::{Account, ActiveCustomer, AdminUser, AuthSession, CustomerUser, StaffUser};
+use crate::customers::models::CustomerStatus;
 use crate::error::{ApiError, ApiResult};
 use crate::users::models::Role;
 
@@ -65,5 +66,18 @@ impl FromRequest for CustomerUser {
                 Account::Staff(_) => Err(ApiError::Forbidden),
             }),
         )
+    }
+}
+
+impl FromRequest for ActiveCustomer {
+    type Error = ApiError;
+    type Future = Ready<ApiResult<Self>>;
+
+    fn from_request(request: &HttpRequest, payload: &mut Payload) -> Self::Future {
+        let customer = CustomerUser::from_request(request, payload).into_inner();
+        ready(customer.and_then(|customer| match customer.status {
+            CustomerStatus::Active => Ok(Self(customer)),
+            CustomerStatus::Pending => Err(ApiError::AccountPending),
+        }))
     }
 }

@@ -38,6 +38,7 @@ pub async fn sign_out_staff(
     session: AuthSession,
 ) -> ApiResult<HttpResponse> {
     service::end_session(&state.database, &session.id).await?;
+    state.stream_hub.recheck_sessions();
     Ok(HttpResponse::NoContent().finish())
 }
 

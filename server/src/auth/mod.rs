@@ -12,7 +12,9 @@ pub mod tokens;
 use utoipa_actix_web::service_config::ServiceConfig;
 
 pub use access::{Access, authorize_request};
-pub use models::{Account, AccountId, AdminUser, AuthSession, CustomerUser, StaffUser};
+pub use models::{
+    Account, AccountId, ActiveCustomer, AdminUser, AuthSession, CustomerUser, StaffUser,
+};
 
 pub fn configure_public_routes(config: &mut ServiceConfig) {
     config.service(handlers::sign_in_staff);

@@ -2,6 +2,8 @@ use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
 use crate::customers::models::CustomerStatus;
+use crate::database::RecordSource;
+use crate::error::{ApiError, ApiResult};
 use crate::time::Timestamp;
 use crate::users::models::Role;
 
@@ -26,6 +28,13 @@ impl Account {
         match self {
             Self::Staff(user) => AccountId::Staff(user.id),
             Self::Customer(customer) => AccountId::Customer(customer.id),
+        }
+    }
+
+    pub fn name(&self) -> &str {
+        match self {
+            Self::Staff(user) => &user.username,
+            Self::Customer(customer) => &customer.name,
         }
     }
 }
@@ -73,6 +82,20 @@ pub struct CustomerUser {
     pub name: String,
     pub status: CustomerStatus,
 }
+
+impl CustomerUser {
+    /// Reports another customer's record exactly like a missing one.
+    pub fn check_ownership(&self, source: &RecordSource, owner_id: i64) -> ApiResult<()> {
+        if owner_id == self.id {
+            Ok(())
+        } else {
+            Err(ApiError::NotFound(source.record_name))
+        }
+    }
+}
+
+/// The signed-in customer, once activated. Prices, carts and orders demand it.
+pub struct ActiveCustomer(pub CustomerUser);
 
 #[derive(PartialEq, sqlx::FromRow)]
 pub struct StaffCredentials {

@@ -99,3 +99,11 @@ pub async fn delete_session(transaction: &mut WriteTransaction, session_id: &str
         .await?;
     Ok(())
 }
+
+pub async fn delete_expired_sessions(transaction: &mut WriteTransaction) -> ApiResult<()> {
+    sqlx::query("DELETE FROM auth_sessions WHERE last_used_at <= ?")
+        .bind(transaction.now() - SESSION_IDLE_TIMEOUT)
+        .execute(transaction.connection())
+        .await?;
+    Ok(())
+}

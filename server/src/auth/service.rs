@@ -62,6 +62,34 @@ async fn verify_staff_credentials(
     }
 }
 
+/// Returns the new session's token. A pending customer can sign in.
+pub async fn sign_in_customer(
+    state: &AppState,
+    email: &str,
+    password: String,
+) -> ApiResult<String> {
+    let credentials = queries::find_customer_credentials(state.database.reader(), email).await?;
+    let password_hash = credentials
+        .as_ref()
+        .and_then(|customer| customer.password_hash.clone());
+    if !verify_password(password, password_hash).await? {
+        return Err(ApiError::InvalidCredentials);
+    }
+
+    let mut transaction = state.database.begin_write().await?;
+    // The email or the password may have changed while the password was being verified.
+    let customer = queries::find_customer_credentials(transaction.connection(), email)
+        .await?
+        .filter(|current_credentials| Some(current_credentials) == credentials.as_ref())
+        .ok_or(ApiError::InvalidCredentials)?;
+    let session_id =
+        queries::insert_session(&mut transaction, AccountId::Customer(customer.id)).await?;
+    transaction.commit().await?;
+    Ok(state
+        .token_signer
+        .sign_token(&session_id, TokenPurpose::Access)?)
+}
+
 /// Resolves `token` to its session: 401 if it is not valid, 403 if its account lacks `access`.
 pub async fn authenticate_token(
     state: &AppState,

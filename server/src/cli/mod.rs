@@ -51,5 +51,5 @@ async fn run_server(config: Config) -> anyhow::Result<()> {
         .init();
     let server = ApiServer::bind(config, Arc::new(SystemClock)).await?;
     tracing::info!(address = %server.address, "listening");
-    Ok(server.run_until_stopped().await?)
+    server.run_until_stopped().await
 }

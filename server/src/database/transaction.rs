@@ -28,6 +28,23 @@ pub enum ChangedResource {
     Notifications,
 }
 
+impl ChangedResource {
+    pub const ALL: [Self; 12] = [
+        Self::Orders,
+        Self::Customers,
+        Self::Products,
+        Self::Brands,
+        Self::Categories,
+        Self::Rates,
+        Self::Settings,
+        Self::Carts,
+        Self::Tickets,
+        Self::Banners,
+        Self::Documents,
+        Self::Notifications,
+    ];
+}
+
 /// Holds the database's write lock. Dropping it without [`Self::commit`] rolls back.
 pub struct WriteTransaction {
     transaction: SqliteTransaction<'static>,

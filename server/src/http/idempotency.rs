@@ -28,6 +28,26 @@ impl FromRequest for IdempotencyKey {
     }
 }
 
+/// Unlike `Option<IdempotencyKey>`, it rejects a key that is present but invalid.
+#[derive(IntoParams)]
+#[into_params(names("Idempotency-Key"), parameter_in = Header)]
+pub struct OptionalIdempotencyKey(
+    /// Chosen by the client. Repeating a request with the same key returns the first result.
+    pub Option<String>,
+);
+
+impl FromRequest for OptionalIdempotencyKey {
+    type Error = ApiError;
+    type Future = Ready<ApiResult<Self>>;
+
+    fn from_request(request: &HttpRequest, _: &mut Payload) -> Self::Future {
+        ready(match parse_header(request) {
+            Err(ApiError::IdempotencyKeyMissing) => Ok(Self(None)),
+            result => result.map(|key| Self(Some(key.0))),
+        })
+    }
+}
+
 fn parse_header(request: &HttpRequest) -> ApiResult<IdempotencyKey> {
     let header = request
         .headers()

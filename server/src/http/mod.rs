@@ -6,4 +6,4 @@ mod idempotency;
 pub mod router;
 
 pub use extractors::{JsonBody, QueryParams, deserialize_or_default, deserialize_present};
-pub use idempotency::{IdempotencyKey, hash_request};
+pub use idempotency::{IdempotencyKey, OptionalIdempotencyKey, hash_request};

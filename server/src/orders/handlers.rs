@@ -58,8 +58,7 @@ pub async fn create_order(
     idempotency_key: IdempotencyKey,
     JsonBody(request): JsonBody<NewOrder>,
 ) -> ApiResult<HttpResponse> {
-    let order =
-        service::create_order(&state.database, &user.into(), &idempotency_key, request).await?;
+    let order = service::create_order(&state, &user.into(), &idempotency_key, request).await?;
     Ok(HttpResponse::Created().json(order))
 }
 
@@ -70,10 +69,11 @@ pub async fn create_order(
 #[patch("/orders/{id}")]
 pub async fn update_order(
     state: Data<AppState>,
+    user: StaffUser,
     id: Path<i64>,
     JsonBody(patch): JsonBody<OrderPatch>,
 ) -> ApiResult<Json<Order>> {
-    service::update_order_status(&state.database, *id, patch.status)
+    service::update_order_status(&state, user.id, *id, patch.status)
         .await
         .map(Json)
 }

@@ -2,6 +2,7 @@
 
 mod handlers;
 pub mod models;
+mod notifications;
 pub mod queries;
 pub mod quote;
 mod recent_products;

@@ -24,6 +24,18 @@ pub struct QuoteLine {
     pub line_total: Money,
 }
 
+impl QuoteLine {
+    pub fn new(rules: &PricingRules, customer: &Customer, product: Product, qty: i64) -> Self {
+        let price = rules.resolve_price(customer, &product);
+        Self {
+            product,
+            qty,
+            price,
+            line_total: price.unit_price * qty,
+        }
+    }
+}
+
 impl Quote {
     /// Fails with `product_unavailable` unless each requested product is published in `products`.
     pub fn new(
@@ -44,13 +56,7 @@ impl Quote {
                 unavailable_ids.push(product_id);
                 continue;
             };
-            let price = rules.resolve_price(&customer, &product);
-            lines.push(QuoteLine {
-                product,
-                qty,
-                price,
-                line_total: price.unit_price * qty,
-            });
+            lines.push(QuoteLine::new(rules, &customer, product, qty));
         }
         if !unavailable_ids.is_empty() {
             return Err(ApiError::ProductUnavailable {
@@ -75,13 +81,23 @@ impl Quote {
             .sum()
     }
 
+    /// Repeats a brand's id for each of its lines.
+    pub fn list_brand_ids(&self) -> Vec<i64> {
+        self.lines
+            .iter()
+            .map(|line| line.product.brand_id)
+            .collect()
+    }
+
+    pub fn meets_minimum(&self, brand: &Brand) -> bool {
+        self.calculate_brand_subtotal(brand.id) >= brand.resolve_minimum(self.customer.zone)
+    }
+
     /// `brands` are the brands of the quote's lines.
     pub fn check_minimums(&self, brands: &[Brand]) -> ApiResult<()> {
         let brand_ids: Vec<i64> = brands
             .iter()
-            .filter(|brand| {
-                self.calculate_brand_subtotal(brand.id) < brand.resolve_minimum(self.customer.zone)
-            })
+            .filter(|brand| !self.meets_minimum(brand))
             .map(|brand| brand.id)
             .collect();
         if brand_ids.is_empty() {

@@ -1,26 +1,29 @@
 use sqlx::SqliteConnection;
 
 use super::models::{AuthorType, Order, OrderAuthor, OrderStatus};
+use super::notifications::{notify_order_created, notify_status_changed};
 use super::queries::{self, ORDERS};
 use super::quote::Quote;
 use super::recent_products::{add_recent_products, rebuild_recent_products};
 use super::requests::NewOrder;
 use super::writes::{self, AcceptedOrder};
 use crate::brands::queries::BRANDS;
+use crate::carts::queries::delete_cart;
 use crate::customers::models::{Customer, CustomerStatus, Zone};
 use crate::customers::queries::CUSTOMERS;
-use crate::database::Database;
+use crate::database::WriteTransaction;
 use crate::error::{ApiError, ApiResult};
 use crate::http::{IdempotencyKey, hash_request};
 use crate::money::Money;
 use crate::pricing::load_pricing_rules;
 use crate::products::queries::PRODUCTS;
+use crate::state::AppState;
 use crate::validation::{Violation, validate_amount};
 
 /// Places an order for staff or for a customer. A replay returns the first order and stores
 /// nothing; a refusal does not use up `idempotency_key`.
 pub async fn create_order(
-    database: &Database,
+    state: &AppState,
     author: &OrderAuthor,
     idempotency_key: &IdempotencyKey,
     mut request: NewOrder,
@@ -28,7 +31,7 @@ pub async fn create_order(
     request.validate_fields().into_result()?;
     let request_hash = hash_request(&request)?;
 
-    let mut transaction = database.begin_write().await?;
+    let mut transaction = state.database.begin_write().await?;
     let connection = transaction.connection();
     if let Some((order_id, stored_hash)) =
         queries::find_submission(&mut *connection, author, idempotency_key).await?
@@ -57,20 +60,23 @@ pub async fn create_order(
     let order_id = writes::insert_order(&mut transaction, &accepted_order).await?;
     writes::deduct_stock(&mut transaction, order_id).await?;
     add_recent_products(&mut transaction, &quote).await?;
+    delete_ordered_cart(&mut transaction, author, &request).await?;
     let order: Order = ORDERS
         .get_record(transaction.connection(), order_id)
         .await?;
+    notify_order_created(&state.outbox, &mut transaction, &order).await?;
     transaction.commit().await?;
     Ok(order)
 }
 
 /// Setting the current status again changes nothing. Cancelling is final and restores stock.
 pub async fn update_order_status(
-    database: &Database,
+    state: &AppState,
+    user_id: i64,
     id: i64,
     status: OrderStatus,
 ) -> ApiResult<Order> {
-    let mut transaction = database.begin_write().await?;
+    let mut transaction = state.database.begin_write().await?;
     let order: Order = ORDERS.get_record(transaction.connection(), id).await?;
     if order.status == status {
         return Ok(order);
@@ -84,8 +90,22 @@ pub async fn update_order_status(
         rebuild_recent_products(&mut transaction, order.customer_id).await?;
     }
     let order: Order = ORDERS.get_record(transaction.connection(), id).await?;
+    notify_status_changed(&state.outbox, &mut transaction, &order, user_id).await?;
     transaction.commit().await?;
     Ok(order)
+}
+
+/// A customer's own order empties the cart. A staff order does so only if it was made from that
+/// cart and the customer has not changed the cart since.
+async fn delete_ordered_cart(
+    transaction: &mut WriteTransaction,
+    author: &OrderAuthor,
+    request: &NewOrder,
+) -> ApiResult<()> {
+    if author.author_type == AuthorType::Staff && request.cart_last_activity.is_none() {
+        return Ok(());
+    }
+    delete_cart(transaction, request.customer_id, request.cart_last_activity).await
 }
 
 async fn get_active_customer(connection: &mut SqliteConnection, id: i64) -> ApiResult<Customer> {
@@ -120,11 +140,7 @@ async fn build_quote(
     validate_amount(quote.totals.total, Money::MAX_TOTAL)
         .map_err(|error| error.into_api_error("total"))?;
 
-    let brand_ids: Vec<i64> = quote
-        .lines
-        .iter()
-        .map(|line| line.product.brand_id)
-        .collect();
+    let brand_ids = quote.list_brand_ids();
     quote.check_minimums(&BRANDS.find_records(connection, &brand_ids).await?)?;
     Ok(quote)
 }

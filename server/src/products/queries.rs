@@ -43,6 +43,12 @@ pub async fn list_products(
     query.add_filter("status = ", filter.status);
     query.add_filter("brand_id = ", filter.brand_id);
     query.add_search(filter.search.as_deref())?;
+    if let Some(category_id) = filter.category_id {
+        query.add_condition("id IN (WITH RECURSIVE subtree (id) AS (SELECT ").push_bind(category_id).push(
+            " UNION SELECT categories.id FROM categories JOIN subtree ON parent_id = subtree.id)
+                 SELECT product_id FROM product_categories WHERE category_id IN subtree)",
+        );
+    }
     if let Some(scanned_code) = &filter.scanned_code {
         query
             .add_condition("id = coalesce((SELECT id FROM products WHERE gtin = ")

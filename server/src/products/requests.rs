@@ -24,6 +24,8 @@ pub struct ProductFilter {
     pub scanned_code: Option<String>,
     pub status: Option<ProductStatus>,
     pub brand_id: Option<i64>,
+    /// Includes the category's descendants.
+    pub category_id: Option<i64>,
 }
 
 #[derive(Clone, Debug, PartialEq, Deserialize, ToSchema)]

@@ -1,3 +1,4 @@
+use chrono::TimeDelta;
 use chrono_tz::Tz;
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
@@ -29,6 +30,13 @@ pub struct StoreSettings {
     /// Minutes without activity after which a cart is abandoned. 0 lists every cart.
     pub abandoned_cart_minutes: i64,
     pub updated_at: Timestamp,
+}
+
+impl StoreSettings {
+    /// A cart is abandoned if its last activity is at or before the result.
+    pub fn calculate_abandonment_cutoff(&self, now: Timestamp) -> Timestamp {
+        now - TimeDelta::minutes(self.abandoned_cart_minutes)
+    }
 }
 
 #[derive(Default, Deserialize, ToSchema)]

@@ -13,6 +13,12 @@ pub async fn get_settings(executor: impl SqliteExecutor<'_>) -> ApiResult<StoreS
     Ok(query.fetch_one(executor).await?)
 }
 
+/// Returns the random id that this database was given when it was created.
+pub async fn get_store_id(executor: impl SqliteExecutor<'_>) -> ApiResult<String> {
+    let query = sqlx::query_scalar("SELECT store_id FROM store_settings");
+    Ok(query.fetch_one(executor).await?)
+}
+
 pub async fn update_settings(
     transaction: &mut WriteTransaction,
     patch: &StoreSettingsPatch,
