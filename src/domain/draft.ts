@@ -1,6 +1,6 @@
 import type { Customer, Product, Zone } from '../services/api/schema';
 import { serializeDecimal } from './money';
-import { calculateUnitPrice, type PricingRules } from './pricing';
+import { calculateUnitPrice, type PricingRules, type UnitPrice } from './pricing';
 
 /** The fields that the lines of drafts, orders and carts have in common. */
 export interface LineQuantity {
@@ -54,16 +54,16 @@ export function createDraft(id: string, customer: Customer, createdAt: string): 
   };
 }
 
-export function createDraftLine(product: Product, qty: number, rules: PricingRules): DraftLine {
-  const price = calculateUnitPrice(product, rules);
+export function serializePrice(price: UnitPrice): Pick<DraftLine, 'unitPrice' | 'discountPercent'> {
   return {
-    productId: product.id,
-    name: product.name,
-    sku: product.sku,
-    qty,
     unitPrice: serializeDecimal(price.unitPriceCents),
     discountPercent: serializeDecimal(price.discountBasisPoints),
   };
+}
+
+export function createDraftLine(product: Product, qty: number, rules: PricingRules): DraftLine {
+  const { id: productId, name, sku } = product;
+  return { productId, name, sku, qty, ...serializePrice(calculateUnitPrice(product, rules)) };
 }
 
 /** After a restore an id can name another product. An edit of the name or the SKU alone keeps the identity. */

@@ -6,7 +6,7 @@ export interface ReplicaRecord {
 }
 
 /** The record with id `n` is at offset `n % chunkSize` of chunk `n / chunkSize`. */
-export type Chunk<T> = readonly (T | null)[];
+export type Chunk<T> = (T | null)[];
 
 /**
  * An immutable local copy of a server list. A change replaces only the chunks that it touches,
@@ -14,8 +14,8 @@ export type Chunk<T> = readonly (T | null)[];
  */
 export interface Replica<T extends ReplicaRecord> {
   chunkSize: number;
-  chunks: Readonly<Record<number, Chunk<T>>>;
-  sortedRecords: readonly T[];
+  chunks: Record<number, Chunk<T>>;
+  sortedRecords: T[];
   /** The highest `updatedAt` of the last complete sync, or null before the first one. */
   checkpoint: string | null;
 }

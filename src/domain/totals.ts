@@ -1,4 +1,4 @@
-import type { Brand, Customer, Zone } from '../services/api/schema';
+import type { Brand, Customer, Order, Zone } from '../services/api/schema';
 import { calculatePercentage, divideRoundingDown, parseDecimal } from './money';
 
 export interface BrandProgress {
@@ -63,5 +63,15 @@ export function calculateOrderTotals(input: TotalsInput): OrderTotals {
     proformaBasisPoints,
     proformaDiscountCents,
     totalCents: subtotalCents - proformaDiscountCents,
+  };
+}
+
+/** Reads the totals that the store computed for a placed order. */
+export function parseOrderTotals(order: Order): Omit<OrderTotals, 'brands'> {
+  return {
+    subtotalCents: parseDecimal(order.subtotal),
+    proformaBasisPoints: parseDecimal(order.proformaDiscountPercent),
+    proformaDiscountCents: parseDecimal(order.proformaDiscountAmount),
+    totalCents: parseDecimal(order.total),
   };
 }

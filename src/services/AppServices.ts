@@ -15,4 +15,6 @@ export interface AppServices {
   crypto: Cryptography;
   haptics: Haptics;
   barcodeCamera: BarcodeCamera;
+  /** Returns the device's language codes, the preferred one first. */
+  getDeviceLanguages: () => (string | null)[];
 }

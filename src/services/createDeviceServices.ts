@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getLocales } from 'expo-localization';
 import { createHttpTransport } from './api/transport';
 import type { AppServices } from './AppServices';
 import { deviceBarcodeCamera } from './device/barcodeCamera';
@@ -16,5 +17,6 @@ export function createDeviceServices(): AppServices {
     crypto: deviceCrypto,
     haptics: deviceHaptics,
     barcodeCamera: deviceBarcodeCamera,
+    getDeviceLanguages: () => getLocales().map(({ languageCode }) => languageCode),
   };
 }

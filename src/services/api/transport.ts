@@ -1,4 +1,4 @@
-import axios, { type AxiosAdapter } from 'axios';
+import { type AxiosAdapter, getAdapter } from 'axios';
 
 /** Every path by which the app reaches a store. */
 export interface Transport {
@@ -10,7 +10,7 @@ export interface Transport {
 export function createHttpTransport(): Transport {
   return {
     // Only the XHR adapter uploads React Native's { uri, name, type } parts and reports progress.
-    sendRequest: axios.getAdapter('xhr'),
+    sendRequest: getAdapter('xhr'),
     resolveUrl: (url) => url,
   };
 }

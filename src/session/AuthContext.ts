@@ -1,0 +1,9 @@
+import { createRequiredContext } from '../utils/createRequiredContext';
+import type { AuthController } from './authController';
+
+export interface AuthActions extends Pick<AuthController, 'signIn' | 'signOut'> {
+  startDemo: () => Promise<void>;
+  exitDemo: () => void;
+}
+
+export const [AuthContext, useAuth] = createRequiredContext<AuthActions>('AuthContext');

@@ -1,0 +1,45 @@
+import type { CatalogCustomer, CatalogProduct } from '../../domain/catalog';
+import { type CacheStorage, readCachedJson } from '../../services/cacheStorage';
+import { coalesceRuns } from '../../utils/coalesceRuns';
+import type { AppStore } from '../createAppStore';
+import { observeState } from '../observeState';
+import { createReplicaStorage } from './replicaStorage';
+import { CUSTOMER_CHUNK_SIZE, PRODUCT_CHUNK_SIZE, restoreCatalog, type StoredCatalog } from './slice';
+
+const HEADER_KEY = 'catalog';
+type CatalogHeader = Pick<StoredCatalog, 'reference' | 'syncedAtMs'>;
+
+/** Loads the stored catalog into `store`, and from then on stores each change to it. */
+export async function persistCatalog(store: AppStore, cache: CacheStorage): Promise<void> {
+  const productStorage = createReplicaStorage<CatalogProduct>(cache, 'products', PRODUCT_CHUNK_SIZE);
+  const customerStorage = createReplicaStorage<CatalogCustomer>(cache, 'customers', CUSTOMER_CHUNK_SIZE);
+
+  const [header, products, customers] = await Promise.all([
+    readCachedJson<CatalogHeader>(cache, HEADER_KEY),
+    productStorage.readReplica(),
+    customerStorage.readReplica(),
+  ]);
+  store.dispatch(
+    restoreCatalog({
+      reference: header?.reference ?? null,
+      syncedAtMs: header?.syncedAtMs ?? null,
+      products,
+      customers,
+    }),
+  );
+
+  const writeCatalog = coalesceRuns(async () => {
+    const { catalog } = store.getState();
+    await productStorage.writeReplica(catalog.products);
+    await customerStorage.writeReplica(catalog.customers);
+    const latestHeader: CatalogHeader = { reference: catalog.reference, syncedAtMs: catalog.syncedAtMs };
+    await cache.setItem(HEADER_KEY, JSON.stringify(latestHeader));
+  });
+
+  observeState(
+    store,
+    (state) => state.catalog,
+    // On a full disk the catalog stays in memory, and the next change writes what is still missing.
+    () => void writeCatalog().catch(() => undefined),
+  );
+}

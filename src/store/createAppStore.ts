@@ -1,0 +1,23 @@
+import { combineReducers, configureStore, type Store } from '@reduxjs/toolkit';
+import { catalogReducer } from './catalog/slice';
+import { connectivityReducer } from './connectivity';
+import { draftsReducer } from './drafts/slice';
+
+const rootReducer = combineReducers({
+  catalog: catalogReducer,
+  connectivity: connectivityReducer,
+  drafts: draftsReducer,
+});
+
+export type RootState = ReturnType<typeof rootReducer>;
+export type AppStore = Store<RootState>;
+
+/** Creates the state of one signed-in user. It is discarded at sign-out. */
+export function createAppStore(): AppStore {
+  return configureStore({
+    reducer: rootReducer,
+    // Both development checks would walk the whole catalog on each action.
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({ immutableCheck: false, serializableCheck: false }),
+  });
+}
