@@ -1,0 +1,25 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { PAGE_PADDING } from '../../theme/metrics';
+import { useRefreshControl } from '../lists/useRefreshControl';
+
+interface ScrollContentProps {
+  children: ReactNode;
+  onRefresh?: () => Promise<unknown>;
+}
+
+/** The padded, scrolling body of a detail screen or a form. */
+export function ScrollContent({ children, onRefresh }: ScrollContentProps): ReactElement {
+  const refreshControl = useRefreshControl(onRefresh);
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      refreshControl={refreshControl}
+      contentContainerStyle={styles.content}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: 12, padding: PAGE_PADDING, paddingTop: 4 } });

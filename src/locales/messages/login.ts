@@ -1,0 +1,56 @@
+import { defineMessages } from '../defineMessages';
+
+export const login = defineMessages({
+  en: {
+    title: 'Sign in to Granel',
+    subtitle: 'Run your wholesale store from anywhere.',
+    storeUrl: 'Store URL',
+    storeUrlExample: 'shop.example.com',
+    storeUrlError: {
+      required: 'Enter your store’s address.',
+      insecure: 'The address must start with https://',
+      invalid: 'Enter an address such as shop.example.com',
+    },
+    username: 'Username',
+    password: 'Application password',
+    showPassword: 'Show password',
+    hidePassword: 'Hide password',
+    passwordQuestion: 'Where do I find this password?',
+    passwordAnswer:
+      'Whoever runs your store’s server gets it when they create your account. If you have lost it, ask them for a new one.',
+    signIn: 'Sign in',
+    viewDemo: 'View demo',
+    demoHint: 'Sample data. No account needed.',
+    encrypted: 'Your connection is always encrypted',
+    expired: 'The store has signed you out',
+    draftsKept: 'Sign in again. Your drafts are still here.',
+    recoveryTitle: 'Something went wrong',
+    recoveryMessage: 'Your drafts are safe on this device. Try again.',
+  },
+  es: {
+    title: 'Entra en Granel',
+    subtitle: 'Lleva tu tienda mayorista desde cualquier sitio.',
+    storeUrl: 'Dirección de la tienda',
+    storeUrlExample: 'tienda.ejemplo.com',
+    storeUrlError: {
+      required: 'Escribe la dirección de tu tienda.',
+      insecure: 'La dirección debe empezar por https://',
+      invalid: 'Escribe una dirección como tienda.ejemplo.com',
+    },
+    username: 'Usuario',
+    password: 'Contraseña de aplicación',
+    showPassword: 'Mostrar contraseña',
+    hidePassword: 'Ocultar contraseña',
+    passwordQuestion: '¿Dónde está esta contraseña?',
+    passwordAnswer:
+      'Quien administra el servidor de tu tienda la recibe al crear tu cuenta. Si la has perdido, pídele una nueva.',
+    signIn: 'Entrar',
+    viewDemo: 'Ver demo',
+    demoHint: 'Datos de ejemplo. No hace falta cuenta.',
+    encrypted: 'Tu conexión siempre va cifrada',
+    expired: 'La tienda ha cerrado tu sesión',
+    draftsKept: 'Vuelve a entrar. Tus borradores siguen aquí.',
+    recoveryTitle: 'Algo ha fallado',
+    recoveryMessage: 'Tus borradores están a salvo en este dispositivo. Inténtalo de nuevo.',
+  },
+});

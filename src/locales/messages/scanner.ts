@@ -1,0 +1,28 @@
+import { defineMessages } from '../defineMessages';
+
+export const scanner = defineMessages({
+  en: {
+    scan: 'Scan',
+    title: 'Scan a barcode',
+    hint: 'Point the camera at a barcode.',
+    torchOn: 'Torch',
+    torchOff: 'Torch off',
+    typeCode: 'Type the code',
+    codeLabel: 'Barcode or SKU',
+    useCode: 'Use this code',
+    cameraDenied: 'Allow the camera in your phone’s settings to scan barcodes.',
+    unknownCode: 'No product with this code',
+  },
+  es: {
+    scan: 'Escanear',
+    title: 'Escanea un código',
+    hint: 'Apunta con la cámara a un código de barras.',
+    torchOn: 'Linterna',
+    torchOff: 'Apagar',
+    typeCode: 'Escribir el código',
+    codeLabel: 'Código de barras o referencia',
+    useCode: 'Usar este código',
+    cameraDenied: 'Permite la cámara en los ajustes del teléfono para escanear códigos.',
+    unknownCode: 'Ningún producto tiene este código',
+  },
+});
