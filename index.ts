@@ -1,0 +1,10 @@
+import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { createElement } from 'react';
+import { App } from './src/App';
+import { createDeviceServices } from './src/services/createDeviceServices';
+
+const services = createDeviceServices();
+
+void preventAutoHideAsync();
+registerRootComponent(() => createElement(App, { services }));

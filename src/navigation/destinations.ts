@@ -1,0 +1,31 @@
+import type { IconName } from '../components/Icon';
+import type { MessageKey } from '../locales/messages';
+import type { StackParamList, TabParamList } from './types';
+
+interface Destination<TName> {
+  name: TName;
+  labelKey: MessageKey;
+  icon: IconName;
+  selectedIcon: IconName;
+}
+
+export const TAB_DESTINATIONS = [
+  { name: 'Home', labelKey: 'navigation.home', icon: 'home-variant-outline', selectedIcon: 'home-variant' },
+  {
+    name: 'Orders',
+    labelKey: 'navigation.orders',
+    icon: 'clipboard-text-outline',
+    selectedIcon: 'clipboard-text',
+  },
+  {
+    name: 'More',
+    labelKey: 'navigation.more',
+    icon: 'dots-horizontal-circle-outline',
+    selectedIcon: 'dots-horizontal-circle',
+  },
+] as const satisfies Destination<keyof TabParamList>[];
+
+/** Listed under More on a phone, and in the side menu on a tablet. */
+export const MENU_DESTINATIONS = [
+  { name: 'Settings', labelKey: 'navigation.settings', icon: 'cog-outline', selectedIcon: 'cog' },
+] as const satisfies Destination<keyof StackParamList>[];

@@ -1,0 +1,38 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type OrdersSegment = 'orders' | 'drafts';
+
+export type TabParamList = {
+  Home: undefined;
+  /** `date` limits the list to one store day, as YYYY-MM-DD. */
+  Orders: { segment?: OrdersSegment; date?: string } | undefined;
+  More: undefined;
+};
+
+export type StackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  /** With `draftId`, the chosen customer takes over that draft's lines. */
+  CustomerPicker: { draftId: string } | undefined;
+  BrandPicker: { customerId: number };
+  OrderBuilder: { draftId: string };
+  OrderScanner: { draftId: string };
+  OrderReview: { draftId: string };
+  OrderConfirmation: { orderId: number; draftId: string };
+  OrderDetail: { orderId: number };
+  Settings: undefined;
+};
+
+export type StackScreenProps<TName extends keyof StackParamList> = NativeStackScreenProps<
+  StackParamList,
+  TName
+>;
+export type TabScreenProps<TName extends keyof TabParamList> = BottomTabScreenProps<TabParamList, TName>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- this is how useNavigation gets its types
+    interface RootParamList extends StackParamList {}
+  }
+}

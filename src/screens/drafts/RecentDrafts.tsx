@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { Icon } from '../../components/Icon';
+import { RowGroup } from '../../components/layout/Card';
+import { SectionHeader } from '../../components/layout/SectionHeader';
+import { Column } from '../../components/layout/Stack';
+import { ListRow } from '../../components/lists/ListRow';
+import { useLocale } from '../../locales/LocaleProvider';
+import { openTab } from '../../navigation/actions';
+import { selectDrafts } from '../../store/drafts/selectors';
+import { useAppSelector } from '../../store/hooks';
+import { DraftRow } from './DraftRow';
+import { SaveFailedNotice } from './SaveFailedNotice';
+
+const MAX_ROW_COUNT = 3;
+
+export function RecentDrafts(): ReactElement {
+  const { getText } = useLocale();
+  const drafts = useAppSelector(selectDrafts);
+
+  if (drafts.length === 0) {
+    return (
+      <RowGroup>
+        <ListRow
+          title={getText('drafts.emptyTitle')}
+          subtitle={getText('drafts.emptyMessage')}
+          leading={<Icon name="file-document-edit-outline" />}
+        />
+      </RowGroup>
+    );
+  }
+
+  return (
+    <Column gap={4}>
+      <SectionHeader title={getText('drafts.toResume')}>
+        <Button
+          variant="text"
+          label={getText('drafts.seeAll', { count: drafts.length })}
+          onPress={() => openTab({ screen: 'Orders', params: { segment: 'drafts' } })}
+        />
+      </SectionHeader>
+      <SaveFailedNotice />
+      <RowGroup>
+        {drafts.slice(0, MAX_ROW_COUNT).map((draft) => (
+          <DraftRow key={draft.id} draft={draft} />
+        ))}
+      </RowGroup>
+    </Column>
+  );
+}

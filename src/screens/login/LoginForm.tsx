@@ -1,0 +1,117 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { type ReactElement, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { object } from 'yup';
+import { Button } from '../../components/Button';
+import { buildNameSchema, buildTextSchema } from '../../components/forms/fieldSchemas';
+import { FormTextField } from '../../components/forms/FormFields';
+import { IconButton } from '../../components/IconButton';
+import { Card } from '../../components/layout/Card';
+import { Notice } from '../../components/Notice';
+import { Text } from '../../components/Text';
+import { parseStoreUrl } from '../../domain/storeUrl';
+import { useLocale } from '../../locales/LocaleProvider';
+import { useServices } from '../../services/ServicesContext';
+import { useAuth } from '../../session/AuthContext';
+import type { StoreConnection } from '../../session/credentials';
+import { requestCredentials } from '../../session/requestCredentials';
+
+const loginSchema = object({
+  storeUrl: buildTextSchema((text) => {
+    const { error } = parseStoreUrl(text);
+    return error && `login.storeUrlError.${error}`;
+  }),
+  username: buildNameSchema(),
+  applicationPassword: buildNameSchema(),
+});
+
+const VERBATIM_INPUT = { autoCapitalize: 'none', autoCorrect: false } as const;
+
+export function LoginForm({ lastConnection }: { lastConnection?: StoreConnection }): ReactElement {
+  const { getText, describeError } = useLocale();
+  const services = useServices();
+  const { signIn } = useAuth();
+  const [signInError, setSignInError] = useState<unknown>(null);
+  const [isPasswordVisible, setIsPasswordVisible] = useState(false);
+  const [isHelpVisible, setIsHelpVisible] = useState(false);
+  const { control, formState, handleSubmit, setFocus } = useForm({
+    resolver: yupResolver(loginSchema),
+    mode: 'onChange',
+    defaultValues: {
+      storeUrl: lastConnection?.baseUrl ?? '',
+      username: lastConnection?.username ?? '',
+      applicationPassword: '',
+    },
+  });
+
+  const submitForm = handleSubmit(async ({ storeUrl, ...request }) => {
+    const { value: baseUrl } = parseStoreUrl(storeUrl);
+    if (baseUrl === undefined) return;
+    setSignInError(null);
+    await requestCredentials(services, baseUrl, request).then(signIn).catch(setSignInError);
+  });
+
+  return (
+    <Card>
+      <FormTextField
+        {...VERBATIM_INPUT}
+        control={control}
+        name="storeUrl"
+        label={getText('login.storeUrl')}
+        placeholder={getText('login.storeUrlExample')}
+        icon="storefront-outline"
+        keyboardType="url"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('username')}
+      />
+      <FormTextField
+        {...VERBATIM_INPUT}
+        control={control}
+        name="username"
+        label={getText('login.username')}
+        icon="account-outline"
+        autoComplete="username"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('applicationPassword')}
+      />
+      <FormTextField
+        {...VERBATIM_INPUT}
+        control={control}
+        name="applicationPassword"
+        label={getText('login.password')}
+        icon="key-outline"
+        autoComplete="current-password"
+        secureTextEntry={!isPasswordVisible}
+        returnKeyType="go"
+        onSubmitEditing={formState.isSubmitting ? undefined : submitForm}
+        trailing={
+          <IconButton
+            icon={isPasswordVisible ? 'eye-off-outline' : 'eye-outline'}
+            color="primary"
+            label={getText(isPasswordVisible ? 'login.hidePassword' : 'login.showPassword')}
+            onPress={() => setIsPasswordVisible(!isPasswordVisible)}
+          />
+        }
+      />
+      <Button
+        variant="text"
+        label={getText('login.passwordQuestion')}
+        onPress={() => setIsHelpVisible(!isHelpVisible)}
+        style={styles.help}
+      />
+      {isHelpVisible && <Text color="secondaryText">{getText('login.passwordAnswer')}</Text>}
+      {signInError !== null && <Notice tone="danger" title={describeError(signInError)} />}
+      <Button
+        label={getText('login.signIn')}
+        isDisabled={formState.errors.storeUrl !== undefined}
+        isLoading={formState.isSubmitting}
+        onPress={submitForm}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ help: { alignSelf: 'flex-start', margin: -8 } });

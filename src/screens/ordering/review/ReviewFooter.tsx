@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { Button } from '../../../components/Button';
+import { Hint } from '../../../components/Hint';
+import type { PricedDraft } from '../../../domain/draftPricing';
+import { useIsKeyboardVisible } from '../../../hooks/useIsKeyboardVisible';
+import { useLocale } from '../../../locales/LocaleProvider';
+import { TotalsCard } from '../../orders/TotalsCard';
+import { DraftNotices } from '../shared/DraftNotices';
+import { useDisabledReason } from '../shared/useDisabledReason';
+import { useSubmitDraft } from '../shared/useSubmitDraft';
+
+/** While the keyboard is up, the total moves into the button to leave room for the lines. */
+export function ReviewFooter({ pricedDraft }: { pricedDraft: PricedDraft }): ReactElement {
+  const { getText, formatMoney } = useLocale();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const disabledReason = useDisabledReason(pricedDraft);
+  const { isSubmitting, submitOrder } = useSubmitDraft(pricedDraft);
+  const label = getText(isKeyboardVisible ? 'submit.submitFor' : 'submit.submitOrder', {
+    total: formatMoney(pricedDraft.totals.totalCents),
+  });
+
+  return (
+    <>
+      {!isKeyboardVisible && <DraftNotices pricedDraft={pricedDraft} />}
+      {!isKeyboardVisible && <TotalsCard totals={pricedDraft.totals} />}
+      {disabledReason !== null && <Hint color="warningText" text={disabledReason} />}
+      <Button
+        icon="check"
+        label={label}
+        isDisabled={disabledReason !== null}
+        isLoading={isSubmitting}
+        onPress={() => submitOrder({ isReviewed: true })}
+      />
+    </>
+  );
+}

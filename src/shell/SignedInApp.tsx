@@ -1,0 +1,41 @@
+import { type ReactElement, useEffect } from 'react';
+import { Portal } from 'react-native-paper';
+import { ConfirmationProvider } from '../components/overlays/ConfirmationProvider';
+import { ToastHost } from '../components/overlays/toast';
+import { useIsForeground } from '../hooks/useIsForeground';
+import { useIsOnline } from '../hooks/useIsOnline';
+import { RootNavigator } from '../navigation/RootNavigator';
+import { useDraftAlerts } from '../screens/drafts/useDraftAlerts';
+import { refreshSession } from '../session/refreshSession';
+import { useSession } from '../session/SessionProvider';
+import { DemoFrame } from './DemoFrame';
+
+/** A component of its own, so that the state which it observes does not render the navigator again. */
+function SessionEffects(): null {
+  const session = useSession();
+  const isOnline = useIsOnline();
+  const isForeground = useIsForeground();
+  useDraftAlerts();
+
+  useEffect(() => {
+    if (isOnline && isForeground) void refreshSession(session);
+  }, [isForeground, isOnline, session]);
+
+  return null;
+}
+
+export function SignedInApp(): ReactElement {
+  return (
+    <>
+      <Portal.Host>
+        <ConfirmationProvider>
+          <DemoFrame>
+            <RootNavigator />
+          </DemoFrame>
+        </ConfirmationProvider>
+      </Portal.Host>
+      <ToastHost />
+      <SessionEffects />
+    </>
+  );
+}
