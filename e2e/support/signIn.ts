@@ -1,0 +1,23 @@
+import type { Page } from '@playwright/test';
+import { DEV_STORE_URL } from '../../dev/storeUrl';
+import type { LoginRequest } from '../../src/services/api/schema';
+import { getButton } from './locators';
+
+export async function submitLogin(page: Page, { username, applicationPassword }: LoginRequest) {
+  await page.getByLabel('Store URL').fill(DEV_STORE_URL);
+  await page.getByLabel('Username').fill(username);
+  await page.getByLabel('Application password').fill(applicationPassword);
+  await getButton(page, 'Sign in').click();
+}
+
+/** Goes from Login to Home. */
+export async function signIn(page: Page, login: LoginRequest) {
+  await submitLogin(page, login);
+  await getButton(page, 'New order').waitFor();
+}
+
+/** Kills a signed-in app, and opens it again as far as Home. */
+export async function restartApp(page: Page) {
+  await page.reload();
+  await getButton(page, 'New order').waitFor();
+}

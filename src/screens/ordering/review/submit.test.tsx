@@ -1,0 +1,214 @@
+import { screen } from '@testing-library/react-native';
+import {
+  fillField,
+  getButton,
+  pressButton,
+  runExternalEvent,
+  selectOption,
+} from '../../../../test/app/actions';
+import { launchSignedIn, restartApp } from '../../../../test/app/launch';
+import { getQuantityField, resumeDraft, reviewDraft } from '../../../../test/app/ordering';
+import { buildCustomer, buildDraft, buildDraftLine, buildProduct } from '../../../../test/builders';
+import { updateRecord } from '../../../demo/records';
+
+const DRAFT = buildDraft({ lines: [buildDraftLine({ qty: 3 })] });
+const ORDER_REQUEST = { method: 'POST', path: '/orders' };
+
+async function openReview(data = {}) {
+  const environment = await launchSignedIn({ drafts: [DRAFT], ...data });
+  await reviewDraft();
+  return environment;
+}
+
+describe('a successful submit', () => {
+  it('stores the order with its zone and note', async () => {
+    const { store } = await openReview();
+    await selectOption('Delivery zone', 'Balearic Islands');
+    await fillField('Note', 'Side door');
+
+    await pressButton('Submit order');
+
+    expect(screen.getByText('Order placed')).toBeOnTheScreen();
+    expect(store.data.orders).toMatchObject([{ total: '60.00', zone: 'baleares', note: 'Side door' }]);
+  });
+
+  it('deletes the draft', async () => {
+    const { readStoredDrafts } = await openReview();
+
+    await pressButton('Submit order');
+
+    expect(await readStoredDrafts()).toEqual([]);
+  });
+
+  it('counts a quantity that is still being typed', async () => {
+    const { store } = await openReview();
+    await fillField('Quantity of Product 1', '7');
+
+    await pressButton('Submit order');
+
+    expect(store.data.orders).toMatchObject([{ lines: [{ qty: 7 }] }]);
+  });
+
+  it('stores the draft as possibly submitted before the request is answered', async () => {
+    const { faults, readStoredDrafts } = await openReview();
+    faults.addFault({ ...ORDER_REQUEST, type: 'delay', until: new Promise(() => {}) });
+
+    await pressButton('Submit order');
+
+    expect(await readStoredDrafts()).toMatchObject([{ isPossiblySubmitted: true }]);
+  });
+});
+
+describe('a disabled Submit', () => {
+  it.each([
+    ['Activate this customer to submit the order', { customers: [buildCustomer({ status: 'pending' })] }],
+    [
+      'This customer cannot receive orders in Peninsula',
+      { customers: [buildCustomer({ allowedZones: ['canarias'] })] },
+    ],
+    ['Remove 1 product that is no longer sold', { products: [buildProduct({ status: 'draft' })] }],
+  ])('says "%s"', async (expectedReason, data) => {
+    await launchSignedIn({ drafts: [DRAFT], ...data });
+
+    await resumeDraft();
+
+    expect(getButton('Submit')).toBeDisabled();
+    expect(screen.getByText(expectedReason)).toBeOnTheScreen();
+  });
+
+  it('says that there is no connection', async () => {
+    const { disconnectNetwork } = await openReview();
+
+    await runExternalEvent(disconnectNetwork);
+
+    expect(getButton('Submit order')).toBeDisabled();
+    expect(screen.getByText('No connection. The draft is saved to submit later.')).toBeOnTheScreen();
+  });
+});
+
+describe('a price that changed since the last sync', () => {
+  let store;
+
+  beforeEach(async () => {
+    ({ store } = await openReview());
+    updateRecord(store.data, store.data.products[0], { price: '22.00' });
+    await pressButton('Submit order');
+  });
+
+  it('is shown, and no order is stored', () => {
+    expect(screen.getByText('€20.00 → €22.00')).toBeOnTheScreen();
+    expect(store.data.orders).toEqual([]);
+  });
+
+  it('is ordered once staff accept the new total', async () => {
+    await pressButton('Submit for €66.00');
+
+    expect(store.data.orders).toMatchObject([{ total: '66.00' }]);
+  });
+});
+
+describe('a stock shortage', () => {
+  let environment;
+
+  beforeEach(async () => {
+    environment = await openReview({ products: [buildProduct({ stock: 2 })] });
+    await pressButton('Submit order');
+  });
+
+  it('names the short lines', () => {
+    expect(screen.getByText('2 of 3 in stock')).toBeOnTheScreen();
+  });
+
+  it('becomes a backorder once staff confirm it', async () => {
+    await pressButton('Submit as a backorder');
+
+    expect(environment.store.data.products[0].stock).toBe(-1);
+  });
+
+  it('is a definite answer, which clears the possibly submitted mark', async () => {
+    await pressButton('Back to the order');
+
+    expect(await environment.readStoredDrafts()).toMatchObject([{ isPossiblySubmitted: false }]);
+  });
+});
+
+describe('a lost reply', () => {
+  let environment;
+
+  beforeEach(async () => {
+    environment = await openReview();
+    environment.faults.addFault({ ...ORDER_REQUEST, type: 'lostReply' });
+    environment.faults.addFault({ type: 'networkError', count: Infinity });
+    await pressButton('Submit order');
+  });
+
+  /** Restores the connection, but the lookup of the idempotency key fails. */
+  async function reconnectWithoutLookup() {
+    await runExternalEvent(() => {
+      environment.reconnectNetwork();
+      environment.faults.addFault({
+        method: 'GET',
+        path: '/orders',
+        type: 'rawResponse',
+        status: 500,
+        count: Infinity,
+      });
+    });
+  }
+
+  it('says that the order may have arrived', () => {
+    expect(screen.getByText('This order may have reached the store')).toBeOnTheScreen();
+  });
+
+  it('shows the order once the connection returns', async () => {
+    await runExternalEvent(environment.reconnectNetwork);
+
+    expect(screen.getByText('Order placed')).toBeOnTheScreen();
+  });
+
+  it('marks the draft as placed after a restart', async () => {
+    environment.faults.clearFaults();
+
+    await restartApp(environment);
+
+    expect(screen.getByText('Placed as order #1')).toBeOnTheScreen();
+  });
+
+  it('makes one order if staff retry', async () => {
+    await reconnectWithoutLookup();
+
+    await pressButton('Submit order');
+
+    expect(screen.getByText('Order placed')).toBeOnTheScreen();
+    expect(environment.store.data.orders).toHaveLength(1);
+  });
+
+  it('shows the existing order and the difference if staff edit the draft and retry', async () => {
+    await fillField('Quantity of Product 1', '5');
+    await reconnectWithoutLookup();
+
+    await pressButton('Submit order');
+
+    expect(screen.getByText('3 ordered, now 5')).toBeOnTheScreen();
+    expect(environment.store.data.orders).toHaveLength(1);
+  });
+
+  it('offers a new draft with only the extra quantities', async () => {
+    await fillField('Quantity of Product 1', '5');
+    await runExternalEvent(environment.reconnectNetwork);
+
+    await pressButton('New draft with the extra units');
+
+    expect(getQuantityField()).toHaveDisplayValue('2');
+    expect(await environment.readStoredDrafts()).toMatchObject([{ isPossiblySubmitted: false }]);
+  });
+
+  it('keeps the mark if a retry is refused before the store checks the key', async () => {
+    await reconnectWithoutLookup();
+    environment.faults.addFault({ ...ORDER_REQUEST, type: 'problem', status: 503, code: 'store_busy' });
+
+    await pressButton('Submit order');
+
+    expect(await environment.readStoredDrafts()).toMatchObject([{ isPossiblySubmitted: true }]);
+  });
+});
