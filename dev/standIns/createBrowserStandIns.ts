@@ -1,7 +1,13 @@
 import type { AppServices } from '../../src/services/AppServices';
 import type { Keychain } from '../../src/services/device/keychain';
 import { createFakeBarcodeCamera } from './barcodeCamera';
+import { createFakeBiometrics } from './biometrics';
+import { createBrowserFiles } from './browserFiles';
+import { createBrowserPhotos } from './browserPhotos';
+import { createBrowserPush } from './browserPush';
 import { createFakeNetwork } from './network';
+import { createFakePdfSharing } from './pdfSharing';
+import { createFakeScreenPrivacy } from './screenPrivacy';
 
 const browserKeychain: Keychain = {
   getItem: async (key) => localStorage.getItem(`keychain:${key}`),
@@ -19,6 +25,12 @@ export function createBrowserStandIns(): Partial<AppServices> {
     network,
     keychain: browserKeychain,
     barcodeCamera: createFakeBarcodeCamera(),
+    biometrics: createFakeBiometrics(),
+    screenPrivacy: createFakeScreenPrivacy(),
+    photos: createBrowserPhotos(),
+    files: createBrowserFiles(),
+    pdfSharing: createFakePdfSharing(),
+    push: createBrowserPush(),
   };
   Object.assign(globalThis, { standIns });
   return standIns;

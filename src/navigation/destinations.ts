@@ -18,6 +18,13 @@ export const TAB_DESTINATIONS = [
     selectedIcon: 'clipboard-text',
   },
   {
+    name: 'Customers',
+    labelKey: 'navigation.customers',
+    icon: 'account-multiple-outline',
+    selectedIcon: 'account-multiple',
+  },
+  { name: 'Products', labelKey: 'navigation.products', icon: 'tag-outline', selectedIcon: 'tag' },
+  {
     name: 'More',
     labelKey: 'navigation.more',
     icon: 'dots-horizontal-circle-outline',
@@ -27,5 +34,36 @@ export const TAB_DESTINATIONS = [
 
 /** Listed under More on a phone, and in the side menu on a tablet. */
 export const MENU_DESTINATIONS = [
+  {
+    name: 'Tickets',
+    labelKey: 'navigation.tickets',
+    icon: 'message-text-outline',
+    selectedIcon: 'message-text',
+  },
+  {
+    name: 'Brands',
+    labelKey: 'navigation.brands',
+    icon: 'bookmark-multiple-outline',
+    selectedIcon: 'bookmark-multiple',
+  },
+  { name: 'Categories', labelKey: 'navigation.categories', icon: 'shape-outline', selectedIcon: 'shape' },
+  {
+    name: 'SendNotification',
+    labelKey: 'navigation.sendNotification',
+    icon: 'bullhorn-outline',
+    selectedIcon: 'bullhorn',
+  },
+  {
+    name: 'ImportExport',
+    labelKey: 'navigation.importExport',
+    icon: 'file-table-outline',
+    selectedIcon: 'file-table',
+  },
+  {
+    name: 'StoreSettings',
+    labelKey: 'navigation.storeSettings',
+    icon: 'storefront-outline',
+    selectedIcon: 'storefront',
+  },
   { name: 'Settings', labelKey: 'navigation.settings', icon: 'cog-outline', selectedIcon: 'cog' },
 ] as const satisfies Destination<keyof StackParamList>[];

@@ -1,13 +1,16 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { CustomerStatus, TicketStatus } from '../services/api/schema';
 
-export type OrdersSegment = 'orders' | 'drafts';
+export type OrdersSegment = 'orders' | 'drafts' | 'carts';
 
 export type TabParamList = {
   Home: undefined;
   /** `date` limits the list to one store day, as YYYY-MM-DD. */
   Orders: { segment?: OrdersSegment; date?: string } | undefined;
+  Customers: { status?: CustomerStatus } | undefined;
+  Products: undefined;
   More: undefined;
 };
 
@@ -21,6 +24,22 @@ export type StackParamList = {
   OrderReview: { draftId: string };
   OrderConfirmation: { orderId: number; draftId: string };
   OrderDetail: { orderId: number };
+  Inbox: undefined;
+  SendNotification: { customerId: number } | undefined;
+  CustomerDetail: { customerId: number };
+  CustomerEditor: { customerId?: number; startsOrder?: boolean } | undefined;
+  Tickets: { status?: TicketStatus } | undefined;
+  TicketThread: { ticketId: number };
+  ProductEditor: { productId?: number; ean?: string } | undefined;
+  ProductScanner: { purpose: 'findProduct' | 'fillEan' };
+  Brands: undefined;
+  BrandEditor: { brandId: number } | undefined;
+  Categories: undefined;
+  StoreSettings: undefined;
+  Banners: undefined;
+  BannerEditor: { bannerId: number } | undefined;
+  ImportExport: undefined;
+  Import: { resource: 'products' | 'customers' };
   Settings: undefined;
 };
 

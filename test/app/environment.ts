@@ -1,7 +1,13 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { injectFaults } from '../../dev/faults';
 import { createFakeBarcodeCamera } from '../../dev/standIns/barcodeCamera';
+import { createFakeBiometrics } from '../../dev/standIns/biometrics';
+import { createFakeFiles } from '../../dev/standIns/files';
 import { createFakeNetwork } from '../../dev/standIns/network';
+import { createFakePdfSharing } from '../../dev/standIns/pdfSharing';
+import { createFakePhotos } from '../../dev/standIns/photos';
+import { createFakePush } from '../../dev/standIns/push';
+import { createFakeScreenPrivacy } from '../../dev/standIns/screenPrivacy';
 import { DEV_STORE_URL } from '../../dev/storeUrl';
 import { createMemoryStorage } from '../../src/demo/memoryStorage';
 import { createMemoryStore } from '../../src/demo/memoryStore';
@@ -34,6 +40,12 @@ export function createTestEnvironment(data: Partial<StoreData> = {}) {
     },
     haptics: { playFeedback: jest.fn() },
     barcodeCamera: createFakeBarcodeCamera(),
+    biometrics: createFakeBiometrics(),
+    screenPrivacy: createFakeScreenPrivacy(),
+    photos: createFakePhotos(),
+    files: createFakeFiles(),
+    pdfSharing: createFakePdfSharing(),
+    push: createFakePush(store),
     getDeviceLanguages: () => ['en'],
   };
   const draftStorage = createDraftStorage(services.storage, {

@@ -1,30 +1,60 @@
+import { banners } from './banners';
+import { brands } from './brands';
+import { carts } from './carts';
+import { categories } from './categories';
 import { common } from './common';
+import { customers } from './customers';
 import { drafts } from './drafts';
 import { enums } from './enums';
 import { errors } from './errors';
+import { firstSteps } from './firstSteps';
 import { home } from './home';
+import { lock } from './lock';
 import { login } from './login';
 import { navigation } from './navigation';
+import { notifications } from './notifications';
+import { orderDocument } from './orderDocument';
 import { ordering } from './ordering';
 import { orders } from './orders';
+import { photos } from './photos';
+import { products } from './products';
+import { pushMessages } from './pushMessages';
 import { scanner } from './scanner';
 import { settings } from './settings';
+import { storeSettings } from './storeSettings';
 import { submit } from './submit';
+import { tickets } from './tickets';
+import { transfer } from './transfer';
 import { validation } from './validation';
 
 export const MESSAGES = {
+  banners,
+  brands,
+  carts,
+  categories,
   common,
+  customers,
   drafts,
   enums,
   errors,
+  firstSteps,
   home,
+  lock,
   login,
   navigation,
+  notifications,
+  orderDocument,
   ordering,
   orders,
+  photos,
+  products,
+  pushMessages,
   scanner,
   settings,
+  storeSettings,
   submit,
+  tickets,
+  transfer,
   validation,
 };
 

@@ -5,12 +5,16 @@ import { ScrollContent } from '../../components/layout/ScrollContent';
 import { useLocale } from '../../locales/LocaleProvider';
 import { ConnectionSection } from './ConnectionSection';
 import { LanguageSection } from './LanguageSection';
+import { LockSection } from './LockSection';
+import { NotificationSection } from './NotificationSection';
 
 export function SettingsScreen(): ReactElement {
   const { getText } = useLocale();
   return (
     <Screen title={getText('navigation.settings')} leading={<MenuBackButton />}>
       <ScrollContent>
+        <NotificationSection />
+        <LockSection />
         <LanguageSection />
         <ConnectionSection />
       </ScrollContent>

@@ -1,0 +1,5 @@
+import type { Biometrics } from '../../src/services/device/biometrics';
+
+export function createFakeBiometrics(): Biometrics {
+  return {};
+}

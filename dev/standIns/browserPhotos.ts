@@ -1,0 +1,5 @@
+import type { Photos } from '../../src/services/device/photos';
+
+export function createBrowserPhotos(): Photos {
+  return {};
+}

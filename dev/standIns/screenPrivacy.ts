@@ -1,0 +1,5 @@
+import type { ScreenPrivacy } from '../../src/services/device/screenPrivacy';
+
+export function createFakeScreenPrivacy(): ScreenPrivacy {
+  return {};
+}

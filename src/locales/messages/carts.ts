@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const carts = defineMessages({ en: {}, es: {} });

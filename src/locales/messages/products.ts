@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const products = defineMessages({ en: {}, es: {} });

@@ -1,0 +1,3 @@
+export function BannerEditorScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function BannersScreen(): null {
+  return null;
+}

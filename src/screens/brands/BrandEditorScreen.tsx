@@ -1,0 +1,3 @@
+export function BrandEditorScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function BrandsScreen(): null {
+  return null;
+}

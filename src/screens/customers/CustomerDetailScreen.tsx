@@ -1,0 +1,3 @@
+export function CustomerDetailScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CustomerEditorScreen(): null {
+  return null;
+}

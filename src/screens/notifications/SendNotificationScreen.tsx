@@ -1,0 +1,3 @@
+export function SendNotificationScreen(): null {
+  return null;
+}

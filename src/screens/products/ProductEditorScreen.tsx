@@ -1,0 +1,3 @@
+export function ProductEditorScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ProductScannerScreen(): null {
+  return null;
+}

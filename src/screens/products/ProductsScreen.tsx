@@ -1,0 +1,3 @@
+export function ProductsScreen(): null {
+  return null;
+}

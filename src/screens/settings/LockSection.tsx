@@ -1,0 +1,3 @@
+export function LockSection(): null {
+  return null;
+}

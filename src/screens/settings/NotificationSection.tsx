@@ -1,0 +1,3 @@
+export function NotificationSection(): null {
+  return null;
+}

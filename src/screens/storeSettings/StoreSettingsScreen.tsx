@@ -1,0 +1,3 @@
+export function StoreSettingsScreen(): null {
+  return null;
+}

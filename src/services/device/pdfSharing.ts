@@ -1,0 +1,3 @@
+export type PdfSharing = object;
+
+export const devicePdfSharing: PdfSharing = {};

@@ -1,0 +1,3 @@
+export type ScreenPrivacy = object;
+
+export const deviceScreenPrivacy: ScreenPrivacy = {};
