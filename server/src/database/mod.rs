@@ -16,7 +16,7 @@ use sqlx::SqlitePool;
 use sqlx::sqlite::{SqliteConnectOptions, SqliteJournalMode, SqlitePoolOptions, SqliteSynchronous};
 use tokio::sync::broadcast;
 
-pub use paging::{ListQuery, Page, PageParams};
+pub use paging::{ListQuery, Page, PageParams, parse_search_terms};
 pub use records::{RecordSource, SortOrder, map_unique_violation};
 pub use transaction::{ChangedResource, WriteTransaction};
 

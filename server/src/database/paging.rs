@@ -115,21 +115,11 @@ impl ListQuery {
 
     /// Requires each term of `search` to occur in the `search_text` column.
     pub fn add_search(&mut self, search: Option<&str>) -> ApiResult<()> {
-        let search = search.unwrap_or_default();
-        validate_text(search, MAX_NAME_LENGTH).map_err(|error| error.into_api_error("search"))?;
-        for term in normalize_search_text(search).split_whitespace() {
+        for term in parse_search_terms(search.unwrap_or_default())? {
             self.add_condition("instr(search_text, ")
                 .push_bind(term)
                 .push(")");
         }
-        Ok(())
-    }
-
-    /// Requires the customer that `customer_id` refers to to match `search`.
-    pub fn add_customer_search(&mut self, search: &str) -> ApiResult<()> {
-        self.add_condition("customer_id IN (SELECT id FROM customers WHERE TRUE");
-        self.add_search(Some(search))?;
-        self.builder.push(")");
         Ok(())
     }
 
@@ -165,6 +155,15 @@ impl ListQuery {
             items: rows.into_iter().map(|(_, _, record)| record).collect(),
         })
     }
+}
+
+/// Validates a `search` parameter and splits it into normalized terms.
+pub fn parse_search_terms(search: &str) -> ApiResult<Vec<String>> {
+    validate_text(search, MAX_NAME_LENGTH).map_err(|error| error.into_api_error("search"))?;
+    Ok(normalize_search_text(search)
+        .split_whitespace()
+        .map(str::to_owned)
+        .collect())
 }
 
 fn encode_cursor(sort_column: &str, sort_key: &str, id: i64) -> String {

@@ -7,6 +7,7 @@ pub mod queries;
 pub mod quote;
 mod recent_products;
 pub mod requests;
+mod search;
 pub mod service;
 mod writes;
 

@@ -2,6 +2,7 @@ use sqlx::{SqliteExecutor, SqlitePool};
 
 use super::models::{OrderAuthor, OrderSummary};
 use super::requests::OrderFilter;
+use super::search::resolve_search;
 use crate::database::{ChangedResource, ListQuery, Page, PageParams, RecordSource, SortOrder};
 use crate::error::ApiResult;
 use crate::http::IdempotencyKey;
@@ -47,17 +48,17 @@ pub async fn list_orders(
     page: &PageParams,
 ) -> ApiResult<Page<OrderSummary>> {
     let mut query = ListQuery::new(&ORDER_SUMMARIES, page)?;
-    let search = filter.search.as_deref().unwrap_or_default().trim();
-    if search.is_empty() && filter.customer_id.is_none() {
-        query.add_filter("status = ", filter.status);
-    } else {
+    let search = resolve_search(pool, filter.search.as_deref().unwrap_or_default()).await?;
+    if let Some(search) = &search {
+        search.add_condition(&mut query);
+    }
+    if filter.customer_id.is_some() || search.is_some_and(|search| search.is_selective) {
         // The unary plus keeps SQLite on the customer index, which is far more selective.
         query.add_filter("+status = ", filter.status);
+    } else {
+        query.add_filter("status = ", filter.status);
     }
     query.add_filter("customer_id = ", filter.customer_id);
-    if !search.is_empty() {
-        add_order_search(&mut query, search)?;
-    }
     if let Some(date) = filter.date {
         let day = date.to_range(get_settings(pool).await?.time_zone);
         query.add_condition("created_at >= ").push_bind(day.start);
@@ -71,19 +72,6 @@ pub async fn list_orders(
         query.add_condition("author_id = ").push_bind(caller.id);
     }
     query.fetch_page(pool).await
-}
-
-fn add_order_search(query: &mut ListQuery, search: &str) -> ApiResult<()> {
-    let Ok(order_id) = search.trim_start_matches('#').parse::<i64>() else {
-        return query.add_customer_search(search);
-    };
-    query
-        .add_condition("(id = ")
-        .push_bind(order_id)
-        .push(" OR customer_id IN (SELECT id FROM customers WHERE instr(sort_company, ")
-        .push_bind(search)
-        .push(")))");
-    Ok(())
 }
 
 /// Returns the id and the request hash of the order that `author` placed with `idempotency_key`.
