@@ -11,7 +11,7 @@ use actix_web::{App, HttpServer};
 use anyhow::{Context, Result, ensure};
 use rustls::pki_types::pem::PemObject;
 use rustls::pki_types::{CertificateDer, PrivateKeyDer};
-use tokio::signal::unix::{Signal, SignalKind, signal};
+use tokio::signal::unix::{SignalKind, signal};
 use tokio::task::JoinSet;
 use tokio_cron_scheduler::JobScheduler;
 
@@ -30,7 +30,7 @@ pub struct ApiServer {
     pub address: SocketAddr,
     pub state: Data<AppState>,
     server: Server,
-    background_tasks: JoinSet<()>,
+    delivery_tasks: JoinSet<()>,
     retention_scheduler: JobScheduler,
 }
 
@@ -57,6 +57,7 @@ impl ApiServer {
                 .wrap(Compress::default())
                 .wrap(from_fn(remove_identity_encoding))
         })
+        .shutdown_signal(build_shutdown_signal(state.clone())?)
         .keep_alive(KEEP_ALIVE_TIMEOUT)
         .tcp_nodelay(true);
         let server = match tls_config {
@@ -64,11 +65,8 @@ impl ApiServer {
             None => server.listen(listener)?,
         };
 
-        let mut background_tasks = spawn_delivery_tasks(state.clone().into_inner())?;
-        let sigterm = signal(SignalKind::terminate())?;
-        background_tasks.spawn(close_streams_on_signal(sigterm, state.clone()));
         Ok(Self {
-            background_tasks,
+            delivery_tasks: spawn_delivery_tasks(state.clone().into_inner())?,
             retention_scheduler: start_retention_scheduler(state.database.clone()).await?,
             address,
             state,
@@ -83,17 +81,25 @@ impl ApiServer {
     /// Serves until SIGINT, SIGTERM or a stop through [`Self::handle`].
     pub async fn run_until_stopped(mut self) -> Result<()> {
         self.server.await?;
-        self.background_tasks.shutdown().await;
+        self.delivery_tasks.shutdown().await;
         self.retention_scheduler.shutdown().await?;
         self.state.database.close().await;
         Ok(())
     }
 }
 
-/// A graceful shutdown waits for open connections, and a stream never ends by itself.
-async fn close_streams_on_signal(mut signal: Signal, state: Data<AppState>) {
-    signal.recv().await;
-    state.stream_hub.close_streams();
+/// The result completes on SIGINT or SIGTERM. It first closes the notification streams, for which
+/// a graceful shutdown would otherwise wait.
+fn build_shutdown_signal(state: Data<AppState>) -> Result<impl Future<Output = ()>> {
+    let mut sigint = signal(SignalKind::interrupt())?;
+    let mut sigterm = signal(SignalKind::terminate())?;
+    Ok(async move {
+        tokio::select! {
+            _ = sigint.recv() => {}
+            _ = sigterm.recv() => {}
+        }
+        state.stream_hub.close_streams();
+    })
 }
 
 fn load_tls_config(tls: &TlsConfig) -> Result<rustls::ServerConfig> {
