@@ -5,7 +5,6 @@ use std::path::PathBuf;
 use std::time::Duration;
 
 use anyhow::{Context, Result, bail, ensure};
-use chrono::TimeDelta;
 use lettre::message::Mailbox;
 use url::Url;
 
@@ -35,8 +34,6 @@ pub struct Timings {
     pub subscribe_timeout: Duration,
     pub heartbeat_interval: Duration,
     pub stream_idle_timeout: Duration,
-    /// How long a push to a device with an open stream waits for that device's acknowledgement.
-    pub acknowledgement_timeout: TimeDelta,
     /// How often the relay senders and the email fallback look for deliveries that became due.
     pub delivery_poll_interval: Duration,
     pub relay_timeout: Duration,
@@ -49,7 +46,6 @@ impl Default for Timings {
             subscribe_timeout: Duration::from_secs(5),
             heartbeat_interval: Duration::from_secs(25),
             stream_idle_timeout: Duration::from_secs(60),
-            acknowledgement_timeout: TimeDelta::seconds(5),
             delivery_poll_interval: Duration::from_millis(500),
             relay_timeout: Duration::from_secs(10),
             mail_timeout: Duration::from_secs(10),

@@ -35,9 +35,9 @@ pub fn render_title(event: &Event, language: Language, is_for_customer: bool) ->
         Event::CustomerApproved(_) => {
             translate("Your account is approved", "Tu cuenta está aprobada")
         }
-        Event::TicketOpened(_) => translate("New ticket", "Nuevo ticket"),
-        Event::TicketMessage(_) => translate("New ticket message", "Nuevo mensaje en un ticket"),
-        Event::TicketReply(_) => translate("Reply to your ticket", "Respuesta a tu ticket"),
+        Event::TicketOpened(_) => translate("New ticket", "Nueva consulta"),
+        Event::TicketMessage(_) => translate("New ticket message", "Nuevo mensaje en una consulta"),
+        Event::TicketReply(_) => translate("Reply to your ticket", "Respuesta a tu consulta"),
         Event::Manual { title, .. } => title.clone(),
         Event::Test => translate("Test notification", "Notificación de prueba"),
     }

@@ -1,4 +1,4 @@
-use std::sync::Mutex;
+use std::sync::{Mutex, OnceLock};
 
 use chrono::{DateTime, TimeDelta, Utc};
 use granel_server::time::{Clock, Timestamp};
@@ -7,21 +7,31 @@ use granel_server::time::{Clock, Timestamp};
 #[derive(Default)]
 pub struct TestClock {
     offset: Mutex<TimeDelta>,
+    frozen_at: OnceLock<DateTime<Utc>>,
 }
 
 impl TestClock {
     pub fn set_time(&self, rfc3339_time: &str) {
         let time: DateTime<Utc> = rfc3339_time.parse().unwrap();
-        *self.offset.lock().unwrap() = time - Utc::now();
+        *self.offset.lock().unwrap() = time - self.get_base_time();
     }
 
     pub fn advance_time(&self, delta: TimeDelta) {
         *self.offset.lock().unwrap() += delta;
     }
+
+    /// From here on, only [`Self::set_time`] and [`Self::advance_time`] change the time.
+    pub fn freeze_time(&self) {
+        self.frozen_at.get_or_init(Utc::now);
+    }
+
+    fn get_base_time(&self) -> DateTime<Utc> {
+        self.frozen_at.get().copied().unwrap_or_else(Utc::now)
+    }
 }
 
 impl Clock for TestClock {
     fn now(&self) -> Timestamp {
-        (Utc::now() + *self.offset.lock().unwrap()).into()
+        (self.get_base_time() + *self.offset.lock().unwrap()).into()
     }
 }

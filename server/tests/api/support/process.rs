@@ -3,7 +3,7 @@
 use std::io::{BufRead, BufReader};
 use std::net::SocketAddr;
 use std::path::Path;
-use std::process::{Child, Command, Stdio};
+use std::process::{Child, Command, ExitStatus, Stdio};
 
 use serde_json::Value;
 
@@ -70,6 +70,18 @@ pub fn spawn_server_process(command: &mut Command) -> ServerProcess {
         address,
         anonymous: ApiClient::new(format!("http://{address}")),
         child,
+    }
+}
+
+impl ServerProcess {
+    /// `signal_name` is a name without its prefix, such as `TERM`.
+    pub fn send_signal(&self, signal_name: &str) {
+        let script = format!("kill -s {signal_name} {}", self.child.id());
+        expect_success(Command::new("sh").args(["-c", &script]));
+    }
+
+    pub fn wait_for_exit(&mut self) -> ExitStatus {
+        self.child.wait().unwrap()
     }
 }
 

@@ -1,0 +1,4 @@
+mod accounts;
+mod catalog;
+mod isolation;
+mod orders;
