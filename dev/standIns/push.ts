@@ -1,5 +1,5 @@
 import type { PushServices } from '../../src/services/push/PushServices';
 
 export function createFakePush(): PushServices {
-  return {};
+  return { clearNotifications: async () => undefined };
 }

@@ -1,1 +1,4 @@
-export type PushServices = object;
+export interface PushServices {
+  /** Dismisses the delivered notifications and deletes the cursor. Sign-out calls it. It never rejects. */
+  clearNotifications: () => Promise<void>;
+}

@@ -1,3 +1,3 @@
 import type { PushServices } from './PushServices';
 
-export const devicePush: PushServices = {};
+export const devicePush: PushServices = { clearNotifications: async () => undefined };
