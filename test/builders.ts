@@ -1,4 +1,4 @@
-import type { Account } from '../src/demo/storeData';
+import type { Account, StoredCart, StoredNotification } from '../src/demo/storeData';
 import { createDraft, type DraftLine, type DraftOrder } from '../src/domain/draft';
 import type {
   Brand,
@@ -9,6 +9,8 @@ import type {
   Product,
   Rate,
   StoreSettings,
+  Ticket,
+  TicketMessage,
 } from '../src/services/api/schema';
 
 // The defaults agree with each other: every id is 1, and a line is one unit of the default product.
@@ -160,6 +162,52 @@ export function buildOrder(overrides: Partial<Order> = {}): Order {
     createdBy: { type: 'staff', id: 1, name: 'marta.soler' },
     createdAt: BUILD_TIMESTAMP,
     updatedAt: BUILD_TIMESTAMP,
+    ...overrides,
+  };
+}
+
+export function buildCart(overrides: Partial<StoredCart> = {}): StoredCart {
+  return { customerId: 1, lines: [{ productId: 1, qty: 1 }], lastActivity: BUILD_TIMESTAMP, ...overrides };
+}
+
+export function buildTicketMessage(overrides: Partial<TicketMessage> = {}): TicketMessage {
+  return {
+    id: 1,
+    author: 'customer',
+    authorName: overrides.author === 'staff' ? 'marta.soler' : 'Yaiza Bethencourt',
+    body: 'Three jars arrived broken.',
+    sentAt: BUILD_TIMESTAMP,
+    ...overrides,
+  };
+}
+
+export function buildTicket(overrides: Partial<Ticket> = {}): Ticket {
+  return {
+    id: 1,
+    customerId: 1,
+    customerName: 'Yaiza Bethencourt',
+    customerCompany: 'Ultramarinos Tajinaste',
+    subject: 'Broken jars',
+    status: 'open',
+    messages: [buildTicketMessage()],
+    createdAt: BUILD_TIMESTAMP,
+    updatedAt: BUILD_TIMESTAMP,
+    ...overrides,
+  };
+}
+
+export function buildNotification(overrides: Partial<StoredNotification> = {}): StoredNotification {
+  return {
+    id: 1,
+    accountId: 1,
+    type: 'order_created',
+    resourceId: 1,
+    title: 'New order #1',
+    body: 'Ultramarinos Tajinaste · €20.00',
+    createdAt: BUILD_TIMESTAMP,
+    read: false,
+    muted: false,
+    pushed: false,
     ...overrides,
   };
 }

@@ -1,7 +1,8 @@
 import { parseEanInput } from '../../domain/barcodes';
+import { createApiClient } from '../../services/api/client';
+import { createMemoryStore } from '../memoryStore';
 import { priceOrder } from '../orderPricing';
 import { getRecord } from '../records';
-import { formatStoreDay } from '../time';
 import { createSampleStoreData } from '.';
 
 describe('createSampleStoreData', () => {
@@ -27,16 +28,41 @@ describe('createSampleStoreData', () => {
     expect(data.accounts.map(({ applicationPassword }) => applicationPassword)).toEqual([null]);
   });
 
-  it.each(['2026-05-19T22:00:30Z', '2026-05-20T06:00:00Z', '2026-05-20T21:59:00Z'])(
-    'has four past orders on the store day at %s',
+  describe.each(['2026-05-19T22:01:30Z', '2026-05-20T06:00:00Z', '2026-05-20T21:59:00Z'])(
+    'at %s',
     (timestamp) => {
       const now = new Date(timestamp);
+      const store = createMemoryStore(createSampleStoreData(now));
+      const client = createApiClient({ baseUrl: '', transport: store.transport, token: store.issueToken(1) });
 
-      const orderDates = createSampleStoreData(now).orders.map(({ createdAt }) => new Date(createdAt));
+      beforeEach(() => jest.useFakeTimers({ now }));
+      afterEach(() => jest.useRealTimers());
 
-      expect(
-        orderDates.filter((date) => date <= now && formatStoreDay(date, 'Europe/Madrid') === '2026-05-20'),
-      ).toHaveLength(4);
+      it('has the same dashboard counts', async () => {
+        expect((await client.get('/dashboard')).data).toMatchObject({
+          date: '2026-05-20',
+          pendingCustomers: 2,
+          ordersToday: 4,
+          openTickets: 3,
+          abandonedCarts: 5,
+        });
+      });
+
+      it('has an unread sign-up, ticket message and order', () => {
+        const unreadTitles = store.data.notifications.filter(({ read }) => !read).map(({ title }) => title);
+
+        expect(unreadTitles).toEqual(['New customer to approve', 'New ticket message', 'New order #1048']);
+      });
+
+      it('has no notification in the future', () => {
+        expect(store.data.notifications.filter(({ createdAt }) => new Date(createdAt) > now)).toEqual([]);
+      });
+
+      it('has one cart whose customer has ordered since', async () => {
+        const { items } = (await client.get('/carts')).data;
+
+        expect(items.map(({ laterOrderId }) => laterOrderId)).toEqual([null, null, null, null, 1040]);
+      });
     },
   );
 });
