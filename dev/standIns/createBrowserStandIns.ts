@@ -6,6 +6,7 @@ import { createBrowserFiles } from './browserFiles';
 import { createBrowserPhotos } from './browserPhotos';
 import { createBrowserPush } from './browserPush';
 import { createFakeNetwork } from './network';
+import { configurePreviewPage } from './previewPage';
 import { createFakePdfSharing } from './pdfSharing';
 import { createFakeScreenPrivacy } from './screenPrivacy';
 
@@ -17,6 +18,7 @@ const browserKeychain: Keychain = {
 
 /** Replaces the device services that a browser lacks. The console and the tests reach them as `standIns`. */
 export function createBrowserStandIns(): Partial<AppServices> {
+  configurePreviewPage();
   const network = createFakeNetwork();
   addEventListener('online', () => network.setConnected(true));
   addEventListener('offline', () => network.setConnected(false));

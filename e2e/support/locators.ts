@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 export function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true });
@@ -14,10 +14,6 @@ export function getVisibleText(page: Page, text: string | RegExp) {
 
 /** Opens the dropdown whose label is `label` and picks an option. */
 export async function selectOption(page: Page, label: string, optionName: string) {
-  // Paper's menu ignores a tap in the first 220 ms after it mounts, which only a script can make.
-  await expect(async () => {
-    const option = page.getByRole('menuitem', { name: optionName, exact: true });
-    if (!(await option.isVisible())) await getButton(page, new RegExp(`^${label}(:|$)`)).click();
-    await option.click({ timeout: 2_000 });
-  }).toPass();
+  await getButton(page, new RegExp(`^${label}(:|$)`)).click();
+  await page.getByRole('menuitem', { name: optionName, exact: true }).click();
 }

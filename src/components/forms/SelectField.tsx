@@ -1,6 +1,9 @@
-import { createContext, forwardRef, type ReactElement, useContext } from 'react';
+import { createContext, forwardRef, type ReactElement, useContext, useMemo } from 'react';
 import { Pressable, type PressableProps, type View } from 'react-native';
+import { ThemeProvider } from 'react-native-paper';
 import { Dropdown, type DropdownInputProps } from 'react-native-paper-dropdown';
+import { radii } from '../../theme/metrics';
+import { createThemedStyles, useAppTheme } from '../../theme/theme';
 import { Icon } from '../Icon';
 import { Fill } from '../layout/Stack';
 import type { Option } from '../Option';
@@ -51,6 +54,10 @@ export function SelectField<T>({
   placeholder,
   ...field
 }: SelectFieldProps<T>): ReactElement {
+  const styles = useStyles();
+  const theme = useAppTheme();
+  // Paper's menu drops a tap that arrives while it animates, which it also does on mount.
+  const menuTheme = useMemo(() => ({ ...theme, animation: { scale: 0 } }), [theme]);
   // Dropdown takes only non-empty strings as values, so it is given each option's index.
   const selectedIndex = options.findIndex((option) => option.value === value);
 
@@ -62,18 +69,30 @@ export function SelectField<T>({
   return (
     <FieldFrame {...field}>
       <FieldContext value={{ ...field, valueLabel: options[selectedIndex]?.label }}>
-        <Dropdown
-          options={options.map(({ label }, index) => ({ label, value: String(index) }))}
-          value={String(selectedIndex)}
-          onSelect={handleSelect}
-          placeholder={placeholder}
-          disabled={field.isDisabled}
-          hideMenuHeader
-          statusBarHeight={0}
-          Touchable={DropdownButton}
-          CustomDropdownInput={DropdownValue}
-        />
+        <ThemeProvider theme={menuTheme}>
+          <Dropdown
+            menuContentStyle={styles.menu}
+            options={options.map(({ label }, index) => ({ label, value: String(index) }))}
+            value={String(selectedIndex)}
+            onSelect={handleSelect}
+            placeholder={placeholder}
+            disabled={field.isDisabled}
+            hideMenuHeader
+            statusBarHeight={0}
+            Touchable={DropdownButton}
+            CustomDropdownInput={DropdownValue}
+          />
+        </ThemeProvider>
       </FieldContext>
     </FieldFrame>
   );
 }
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  menu: {
+    borderRadius: radii.input,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    shadowColor: 'transparent',
+  },
+}));

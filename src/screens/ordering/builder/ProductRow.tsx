@@ -34,8 +34,8 @@ export const ProductRow = memo(function ProductRow({
   );
 
   return (
-    <Row gap={12}>
-      <ProductThumbnail productId={product.id} size={56} />
+    <Row gap={10}>
+      <ProductThumbnail productId={product.id} size={52} />
       <Fill gap={2}>
         <Row>
           <Fill>

@@ -27,7 +27,7 @@ export const PricedLineRow = memo(function PricedLineRow({
 
   return (
     <Row gap={12} style={styles.row}>
-      <ProductThumbnail productId={product.id} size={44} />
+      <ProductThumbnail productId={product.id} size={40} />
       <Fill gap={2}>
         <Row>
           <Fill>
