@@ -1,26 +1,31 @@
-import { DEV_DATA_DIRECTORY, prepareDevStore } from './seed/devStore';
+import { DEV_DATA_DIRECTORY, type DevLogins, prepareDevStore } from './seed/devStore';
 import { buildServer } from './server/build';
 import { type RunningProcess, startProcess } from './server/childProcess';
-import type { StaffLogins } from './server/commands';
-import { startProxy } from './server/proxy';
+import { DEV_PROXY_PORT, startProxy } from './server/proxy';
 import { startServer } from './server/serve';
+import { type Mail, startSmtpServer } from './server/smtp';
 import { DEV_STORE_URL } from './storeUrl';
 
-const PROXY_PORT = 8090;
-
-function printLogins({ admin, manager }: StaffLogins): void {
+function printLogins({ admin, manager, twoFactor }: DevLogins): void {
   console.log(`
 Store URL      ${DEV_STORE_URL}
 Administrator  ${admin.username.padEnd(14)}${admin.applicationPassword}
 Manager        ${manager.username.padEnd(14)}${manager.applicationPassword}
+Two-step       ${twoFactor.username.padEnd(14)}${twoFactor.applicationPassword}
 
+The store's mail, with the two-step codes, is printed here.
+To act as a customer, run in another terminal: npm run shop -- order|signup|cart|ticket
 Delete dev/.data to start again from the sample store.
 `);
 }
 
+function printMail({ to, subject, text }: Mail): void {
+  console.log(`\nMail to ${to}: ${subject}\n${text}`);
+}
+
 function startExpo(): Promise<RunningProcess> {
   const args = [require.resolve('expo/bin/cli'), 'start', __dirname, ...process.argv.slice(2)];
-  const env = { ...process.env, EXPO_PUBLIC_STORE_PORT: String(PROXY_PORT) };
+  const env = { ...process.env, EXPO_PUBLIC_STORE_PORT: String(DEV_PROXY_PORT) };
   return startProcess(process.execPath, args, { env, stdio: 'inherit' });
 }
 
@@ -28,9 +33,10 @@ function startExpo(): Promise<RunningProcess> {
 async function runDevEnvironment(): Promise<number> {
   const binaryPath = await buildServer();
   const logins = await prepareDevStore(binaryPath);
-  const server = await startServer({ binaryPath, dataDirectory: DEV_DATA_DIRECTORY });
+  const { serverEnv } = await startSmtpServer(printMail);
+  const server = await startServer({ binaryPath, dataDirectory: DEV_DATA_DIRECTORY, env: serverEnv });
   // The proxy listens on every interface, as Metro does, so that a phone on the same network reaches it.
-  await startProxy(server.url, { port: PROXY_PORT });
+  await startProxy(server.url, { port: DEV_PROXY_PORT });
   printLogins(logins);
   const expo = await startExpo();
 

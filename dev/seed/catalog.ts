@@ -4,10 +4,12 @@ import { createProduct } from '../../src/services/api/products';
 import { createRate } from '../../src/services/api/rates';
 import { updateSettings } from '../../src/services/api/settings';
 import { getOptionalServerId, getServerId, type SeedContext } from './context';
+import { calculateInitialStock } from './orders';
 
 export async function seedReferenceData({ client, sample, ids }: SeedContext): Promise<void> {
   const { storeName, proformaDiscount } = sample.settings;
-  await updateSettings(client, { storeName, proformaDiscount });
+  // The API cannot backdate a cart, so every cart counts as abandoned at once.
+  await updateSettings(client, { storeName, proformaDiscount, abandonedCartMinutes: 0 });
   for (const { id, name, minOrder, minByZone } of sample.brands) {
     const brand = await createBrand(client, { name, minOrder, minByZone });
     ids.brands.set(id, brand.id);
@@ -32,7 +34,7 @@ export async function seedProducts({ client, sample, ids }: SeedContext): Promis
       sku: product.sku,
       ean: product.ean,
       price: product.price,
-      stock: product.stock,
+      stock: calculateInitialStock(sample, product),
       unitsPerCase: product.unitsPerCase,
       status: product.status,
       brandId: getServerId(ids.brands, product.brandId),

@@ -1,15 +1,17 @@
 import { createSampleStoreData } from '../../src/demo/sample';
 import type { LoginRequest } from '../../src/services/api/schema';
 import { createSignedInClient } from '../server/client';
+import { markOlderNotificationsRead, seedActivity } from './activity';
 import { seedProducts, seedReferenceData } from './catalog';
 import type { SeedContext } from './context';
 import { seedActiveCustomers } from './customers';
-import { seedOrders } from './orders';
 
 /** Loads the sample wholesaler into an empty store through its API. `credentials` are an administrator's. */
 export async function seedStore(serverUrl: string, credentials: LoginRequest): Promise<void> {
   const context: SeedContext = {
+    serverUrl,
     client: await createSignedInClient(serverUrl, credentials),
+    customerClients: new Map(),
     sample: createSampleStoreData(new Date()),
     ids: {
       brands: new Map(),
@@ -17,10 +19,11 @@ export async function seedStore(serverUrl: string, credentials: LoginRequest): P
       rates: new Map(),
       products: new Map(),
       customers: new Map(),
+      tickets: new Map(),
     },
   };
   await seedReferenceData(context);
-  await seedProducts(context);
-  await seedActiveCustomers(context);
-  await seedOrders(context);
+  await Promise.all([seedProducts(context), seedActiveCustomers(context)]);
+  await seedActivity(context);
+  await markOlderNotificationsRead(context);
 }

@@ -28,6 +28,12 @@ export const MANAGER_USER: StaffUser = {
   email: 'diego@almacenes-soler.example',
   role: 'shop_manager',
 };
+export const TWO_FACTOR_USER: StaffUser = {
+  username: 'nuria.campos',
+  email: 'nuria@almacenes-soler.example',
+  role: 'admin',
+  hasTwoFactor: true,
+};
 
 /** Omits the shell's own `GRANEL_*` variables, which may configure a real store's mail and push relay. */
 export function buildServerEnvironment({ dataDirectory, env }: ServerOptions): NodeJS.ProcessEnv {

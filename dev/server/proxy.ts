@@ -3,6 +3,9 @@ import { createServer, type IncomingMessage, type Server, ServerResponse } from 
 import type { Duplex } from 'node:stream';
 import { createProxyServer } from 'http-proxy-3';
 
+/** The port on which `npm run dev` exposes the store. */
+export const DEV_PROXY_PORT = 8090;
+
 export interface ProxyHandlers {
   handleRequest: (request: IncomingMessage, response: ServerResponse) => void;
   handleUpgrade: (request: IncomingMessage, socket: Duplex, head: Buffer) => void;

@@ -6,7 +6,7 @@ import { type RunningProcess, startProcess } from './childProcess';
 import { createServerClient } from './client';
 import { buildServerEnvironment, type ServerOptions } from './commands';
 
-const LOOPBACK_HOST = '127.0.0.1';
+export const LOOPBACK_HOST = '127.0.0.1';
 const STARTUP_TIMEOUT_MS = 30_000;
 const HEALTH_POLL_INTERVAL_MS = 20;
 
