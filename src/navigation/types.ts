@@ -27,7 +27,8 @@ export type StackParamList = {
   Inbox: undefined;
   SendNotification: { customerId: number } | undefined;
   CustomerDetail: { customerId: number };
-  CustomerEditor: { customerId?: number; startsOrder?: boolean } | undefined;
+  /** With `startsOrder`, an order goes on with the new customer, who takes over the lines of `draftId`. */
+  CustomerEditor: { customerId?: number; startsOrder?: boolean; draftId?: string } | undefined;
   Tickets: { status?: TicketStatus } | undefined;
   TicketThread: { ticketId: number };
   ProductEditor: { productId?: number; ean?: string } | undefined;
