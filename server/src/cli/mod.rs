@@ -12,6 +12,8 @@ use crate::openapi::build_openapi;
 use crate::server::ApiServer;
 use crate::time::SystemClock;
 
+const DEFAULT_LOG_FILTER: &str = "info,tokio_cron_scheduler=warn";
+
 #[derive(Parser)]
 #[command(version, about)]
 pub struct Cli {
@@ -46,7 +48,9 @@ impl Cli {
 async fn run_server(config: Config) -> anyhow::Result<()> {
     tracing_subscriber::fmt()
         .json()
-        .with_env_filter(EnvFilter::try_from_default_env().unwrap_or_else(|_| "info".into()))
+        .with_env_filter(
+            EnvFilter::try_from_default_env().unwrap_or_else(|_| DEFAULT_LOG_FILTER.into()),
+        )
         .with_writer(std::io::stderr)
         .init();
     let server = ApiServer::bind(config, Arc::new(SystemClock)).await?;

@@ -43,12 +43,14 @@ async fn list_daily_sales(
         json!({ "date": day, "start": range.start, "end": range.end })
     });
     let query = sqlx::query_as(
-        "SELECT day.value -> 'date' AS date, coalesce(sum(total_cents), 0) AS total,
-             count(total_cents) AS order_count
-         FROM json_each(?) AS day
-         LEFT JOIN orders ON status <> 'cancelled'
-             AND created_at >= day.value ->> 'start' AND created_at < day.value ->> 'end'
-         GROUP BY day.rowid ORDER BY day.rowid",
+        "WITH sales AS MATERIALIZED (
+             SELECT day.value -> 'date' AS date, (
+                 SELECT json_array(coalesce(sum(total_cents), 0), count(*)) FROM orders
+                 WHERE status <> 'cancelled'
+                     AND created_at >= day.value ->> 'start' AND created_at < day.value ->> 'end'
+             ) AS totals
+             FROM json_each(?) AS day)
+         SELECT date, totals ->> 0 AS total, totals ->> 1 AS order_count FROM sales ORDER BY date",
     );
     Ok(query.bind(days.collect::<Value>()).fetch_all(pool).await?)
 }
