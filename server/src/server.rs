@@ -20,6 +20,7 @@ use crate::http::compression::{mark_uncompressed_reply, remove_identity_encoding
 use crate::http::router::mount_routes;
 use crate::notifications::retention::start_retention_scheduler;
 use crate::notifications::spawn_delivery_tasks;
+use crate::push_messages::run_fan_out;
 use crate::state::AppState;
 use crate::time::Clock;
 
@@ -65,8 +66,10 @@ impl ApiServer {
             None => server.listen(listener)?,
         };
 
+        let mut delivery_tasks = spawn_delivery_tasks(state.clone().into_inner())?;
+        delivery_tasks.spawn(run_fan_out(state.clone().into_inner()));
         Ok(Self {
-            delivery_tasks: spawn_delivery_tasks(state.clone().into_inner())?,
+            delivery_tasks,
             retention_scheduler: start_retention_scheduler(state.database.clone()).await?,
             address,
             state,

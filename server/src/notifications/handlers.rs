@@ -152,7 +152,7 @@ pub async fn send_test_notification(
     language: Language,
 ) -> ApiResult<HttpResponse> {
     let mut transaction = state.database.begin_write().await?;
-    let result = state
+    let ids = state
         .outbox
         .enqueue_notification(
             &mut transaction,
@@ -161,10 +161,7 @@ pub async fn send_test_notification(
         )
         .await?;
     // A user who has been disabled since the authorization check is not a recipient.
-    let id = result
-        .notification_ids
-        .min()
-        .ok_or(ApiError::Unauthorized)?;
+    let id = ids.min().ok_or(ApiError::Unauthorized)?;
     let stored: StoredNotification = NOTIFICATIONS
         .get_record(transaction.connection(), id)
         .await?;

@@ -21,7 +21,7 @@ use tokio::task::JoinSet;
 use utoipa_actix_web::service_config::ServiceConfig;
 
 pub use events::Event;
-pub use outbox::{EnqueueResult, Outbox, Recipients};
+pub use outbox::{Outbox, Recipients};
 pub use stream::StreamHub;
 
 use crate::state::AppState;

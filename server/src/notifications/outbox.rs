@@ -18,7 +18,11 @@ pub enum Recipients {
         except_user_id: Option<i64>,
     },
     StaffUser(i64),
-    AllCustomers,
+    /// Every customer in an inclusive range of ids.
+    Customers {
+        first_id: i64,
+        last_id: i64,
+    },
     Customer(i64),
 }
 
@@ -26,14 +30,6 @@ impl Recipients {
     pub const ALL_STAFF: Self = Self::Staff {
         except_user_id: None,
     };
-}
-
-pub struct EnqueueResult {
-    /// Empty when there is no recipient.
-    pub notification_ids: RangeInclusive<i64>,
-    pub recipient_count: i64,
-    /// The number of pushes queued for the relay.
-    pub device_count: i64,
 }
 
 pub struct Outbox {
@@ -49,26 +45,26 @@ impl Outbox {
         }
     }
 
-    /// Runs at most three statements, for any number of recipients.
+    /// Runs at most three statements, for any number of recipients. Returns the new
+    /// notifications' ids.
     pub async fn enqueue_notification(
         &self,
         transaction: &mut WriteTransaction,
         event: &Event,
         recipients: Recipients,
-    ) -> ApiResult<EnqueueResult> {
-        let mut result = insert_notifications(transaction, event, recipients).await?;
-        if result.recipient_count == 0 {
-            return Ok(result);
+    ) -> ApiResult<RangeInclusive<i64>> {
+        let ids = insert_notifications(transaction, event, recipients).await?;
+        if ids.is_empty() {
+            return Ok(ids);
         }
-        let ids = &result.notification_ids;
         if self.is_relay_configured {
-            result.device_count = insert_push_deliveries(transaction, event, ids).await?;
+            insert_push_deliveries(transaction, event, &ids).await?;
         }
         if self.is_mail_configured {
-            insert_email_deliveries(transaction, ids).await?;
+            insert_email_deliveries(transaction, &ids).await?;
         }
         transaction.mark_changed(ChangedResource::Notifications);
-        Ok(result)
+        Ok(ids)
     }
 }
 
@@ -76,7 +72,7 @@ async fn insert_notifications(
     transaction: &mut WriteTransaction,
     event: &Event,
     recipients: Recipients,
-) -> ApiResult<EnqueueResult> {
+) -> ApiResult<RangeInclusive<i64>> {
     let mut builder = QueryBuilder::new(
         "INSERT INTO notifications (event, kind, created_at, updated_at, user_id, customer_id, muted)
          SELECT ",
@@ -94,21 +90,17 @@ async fn insert_notifications(
         Recipients::StaffUser(id) => select_staff(&mut builder, event)
             .push(" AND id = ")
             .push_bind(id),
-        Recipients::AllCustomers => select_customers(&mut builder),
-        Recipients::Customer(id) => select_customers(&mut builder)
-            .push(" WHERE id = ")
-            .push_bind(id),
+        Recipients::Customers { first_id, last_id } => {
+            select_customers(&mut builder, first_id..=last_id)
+        }
+        Recipients::Customer(id) => select_customers(&mut builder, id..=id),
     };
     let result = builder.build().execute(transaction.connection()).await?;
 
     // The rows of one INSERT get consecutive ids.
     let recipient_count = result.rows_affected() as i64;
     let last_id = result.last_insert_rowid();
-    Ok(EnqueueResult {
-        notification_ids: last_id - recipient_count + 1..=last_id,
-        recipient_count,
-        device_count: 0,
-    })
+    Ok(last_id - recipient_count + 1..=last_id)
 }
 
 fn select_staff<'a>(
@@ -121,17 +113,23 @@ fn select_staff<'a>(
         .push(") IS FALSE FROM users WHERE NOT disabled")
 }
 
-fn select_customers(builder: &mut QueryBuilder<Sqlite>) -> &mut QueryBuilder<Sqlite> {
-    builder.push(", NULL, id, FALSE FROM customers")
+fn select_customers(
+    builder: &mut QueryBuilder<Sqlite>,
+    ids: RangeInclusive<i64>,
+) -> &mut QueryBuilder<Sqlite> {
+    builder
+        .push(", NULL, id, FALSE FROM customers WHERE id BETWEEN ")
+        .push_bind(ids.start())
+        .push(" AND ")
+        .push_bind(ids.end())
 }
 
-/// Returns the number of deliveries.
 async fn insert_push_deliveries(
     transaction: &mut WriteTransaction,
     event: &Event,
     notification_ids: &RangeInclusive<i64>,
-) -> ApiResult<i64> {
-    let result = sqlx::query(
+) -> ApiResult<()> {
+    sqlx::query(
         "INSERT INTO push_deliveries (notification_id, session_id, channel, next_attempt_at)
          SELECT notifications.id, session_id, ?, ?
          FROM notifications
@@ -147,7 +145,7 @@ async fn insert_push_deliveries(
     .bind(transaction.now() - SESSION_IDLE_TIMEOUT)
     .execute(transaction.connection())
     .await?;
-    Ok(result.rows_affected() as i64)
+    Ok(())
 }
 
 async fn insert_email_deliveries(

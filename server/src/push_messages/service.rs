@@ -1,8 +1,8 @@
+use super::fan_out::enqueue_next_batch;
 use super::models::{NewPushMessage, PushMessage};
 use super::queries::{self, PUSH_MESSAGES};
 use crate::error::{ApiError, ApiResult};
 use crate::http::hash_request;
-use crate::notifications::{Event, Recipients};
 use crate::state::AppState;
 use crate::validation::Violation;
 
@@ -14,6 +14,10 @@ pub async fn send_push_message(
 ) -> ApiResult<PushMessage> {
     request.validate_fields().into_result()?;
     let request_hash = hash_request(&request)?;
+    let audience = queries::resolve_audience(state, request.customer_id).await?;
+    if request.customer_id.is_some() && audience.recipient_count == 0 {
+        return Err(Violation::not_found().into_api_error("customerId"));
+    }
 
     let mut transaction = state.database.begin_write().await?;
     if let Some((id, stored_hash)) =
@@ -25,23 +29,15 @@ pub async fn send_push_message(
         return PUSH_MESSAGES.get_record(transaction.connection(), id).await;
     }
 
-    let event = Event::Manual {
-        title: request.title.clone(),
-        body: request.body.clone(),
-    };
-    let recipients = request
-        .customer_id
-        .map_or(Recipients::AllCustomers, Recipients::Customer);
-    let result = state
-        .outbox
-        .enqueue_notification(&mut transaction, &event, recipients)
-        .await?;
-    if request.customer_id.is_some() && result.recipient_count == 0 {
-        return Err(Violation::not_found().into_api_error("customerId"));
-    }
-    let id =
-        queries::insert_push_message(&mut transaction, user_id, &request, &request_hash, &result)
-            .await?;
+    let id = queries::insert_push_message(
+        &mut transaction,
+        user_id,
+        &request,
+        &request_hash,
+        &audience,
+    )
+    .await?;
+    enqueue_next_batch(&state.outbox, &mut transaction, id).await?;
     let message = PUSH_MESSAGES
         .get_record(transaction.connection(), id)
         .await?;

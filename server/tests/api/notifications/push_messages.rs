@@ -1,6 +1,53 @@
+use chrono::TimeDelta;
+use granel_server::customers::models::CustomerStatus;
+use granel_server::customers::queries::upsert_customers;
+use granel_server::customers::requests::NewCustomer;
 use serde_json::json;
 
 use super::*;
+
+async fn insert_customers(server: &TestServer, customer_count: i64) {
+    let customer: NewCustomer = serde_json::from_value(build_customer(json!({}))).unwrap();
+    let rows = Vec::from_iter((1..=customer_count).map(|id| (id, customer.clone())));
+    let mut transaction = server.state.database.begin_write().await.unwrap();
+    upsert_customers(&mut transaction, &rows, CustomerStatus::Active)
+        .await
+        .unwrap();
+    transaction.commit().await.unwrap();
+}
+
+/// Returns the numbers of notifications and of distinct customers that have one.
+async fn count_notifications(server: &TestServer) -> (i64, i64) {
+    let query = sqlx::query_as("SELECT count(*), count(DISTINCT customer_id) FROM notifications");
+    query
+        .fetch_one(server.state.database.reader())
+        .await
+        .unwrap()
+}
+
+#[tokio::test]
+async fn resumes_a_large_broadcast_for_its_original_audience_after_a_restart() {
+    let mut server = spawn_configured_server(|config| {
+        config.timings.delivery_poll_interval = UNREACHED_TIMEOUT;
+    })
+    .await;
+    insert_customers(&server, 450).await;
+    let message = server
+        .admin
+        .send_push_message(json!({}))
+        .await
+        .expect_status(201);
+    assert_eq!(count_notifications(&server).await, (200, 200));
+    server.admin.create_customer(json!({})).await;
+
+    server.restart_after(TimeDelta::zero()).await;
+
+    server
+        .wait_for_condition("(SELECT next_customer_id > last_customer_id FROM push_messages)")
+        .await;
+    assert_eq!(count_notifications(&server).await, (450, 450));
+    assert_eq!(message["recipientCount"], 450);
+}
 
 #[tokio::test]
 async fn sends_a_broadcast_to_every_customer_and_no_staff() {
