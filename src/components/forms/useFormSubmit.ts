@@ -1,0 +1,26 @@
+import { useState } from 'react';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+import { showFieldErrors } from './showFieldErrors';
+
+interface FormSubmit {
+  submitForm: () => Promise<void>;
+  /** The failure of the last save, unless it is shown under a field. */
+  submitError: unknown;
+}
+
+/** Validates `form` and calls `saveValues`. A failure leaves the values as they were typed. */
+export function useFormSubmit<TValues extends FieldValues>(
+  form: UseFormReturn<TValues>,
+  saveValues: (values: TValues) => Promise<unknown>,
+): FormSubmit {
+  const [submitError, setSubmitError] = useState<unknown>(null);
+  const submitForm = form.handleSubmit(async (values) => {
+    Keyboard.dismiss();
+    setSubmitError(null);
+    await saveValues(values).catch((error: unknown) => {
+      if (!showFieldErrors(form, error)) setSubmitError(error);
+    });
+  });
+  return { submitForm, submitError };
+}
