@@ -1,9 +1,24 @@
 import type { ReactElement } from 'react';
+import type { Locale } from '../locales/createLocale';
 import { useLocale } from '../locales/LocaleProvider';
-import type { Customer } from '../services/api/schema';
+import type { Customer, CustomerStatus } from '../services/api/schema';
 import { Avatar } from './Avatar';
 import { ListRow } from './lists/ListRow';
 import { StatusBadge } from './StatusBadge';
+
+export function describeContact({ name, zone }: Customer, { getText }: Locale): string {
+  return `${name} · ${getText(`enums.zone.${zone}`)}`;
+}
+
+export function CustomerStatusBadge({ status }: { status: CustomerStatus }): ReactElement {
+  const { getText } = useLocale();
+  return (
+    <StatusBadge
+      tone={status === 'pending' ? 'warning' : 'success'}
+      label={getText(`enums.customerStatus.${status}`)}
+    />
+  );
+}
 
 export function CustomerRow({
   customer,
@@ -12,17 +27,13 @@ export function CustomerRow({
   customer: Customer;
   onPress: () => void;
 }): ReactElement {
-  const { getText } = useLocale();
+  const locale = useLocale();
   return (
     <ListRow
       title={customer.company}
-      subtitle={`${customer.name} · ${getText(`enums.zone.${customer.zone}`)}`}
+      subtitle={describeContact(customer, locale)}
       leading={<Avatar name={customer.company} />}
-      trailing={
-        customer.status === 'pending' && (
-          <StatusBadge tone="warning" label={getText('enums.customerStatus.pending')} />
-        )
-      }
+      trailing={customer.status === 'pending' && <CustomerStatusBadge status="pending" />}
       onPress={onPress}
     />
   );

@@ -38,8 +38,8 @@ export function OrderDifference({ order, draft, difference }: OrderDifferencePro
 
   function keepExtraQuantities(): void {
     if (!customer) return;
-    startDraft(customer, { lines: extraLines, note: draft.note, zone: draft.zone });
-    dispatch(deleteDraft(draft.id));
+    const isStarted = startDraft(customer, { lines: extraLines, note: draft.note, zone: draft.zone });
+    if (isStarted) dispatch(deleteDraft(draft.id));
   }
 
   return (

@@ -19,6 +19,7 @@ import {
 } from '../../../store/catalog/selectors';
 import { selectDrafts } from '../../../store/drafts/selectors';
 import { useAppSelector } from '../../../store/hooks';
+import { ActivateButton } from '../../customers/ActivateButton';
 import { DraftRow } from '../../drafts/DraftRow';
 import { describeCustomerTerms } from '../shared/describeCustomerTerms';
 import { BrandRow } from './BrandRow';
@@ -65,6 +66,7 @@ function BrandChoices({ customer }: { customer: Customer }): ReactElement {
           tone="warning"
           icon="account-clock-outline"
           title={getText('ordering.blocker.customerPending')}
+          action={<ActivateButton customerId={customer.id} variant="text" />}
         />
       )}
       {openDrafts.length > 0 && (

@@ -2,21 +2,20 @@ import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { CustomerRow } from '../../../components/CustomerRow';
 import { Screen } from '../../../components/layout/Screen';
-import { NoMatchesMessage, StateMessage } from '../../../components/layout/StateMessage';
 import { CatalogList } from '../../../components/lists/CatalogList';
 import { GroupedRow } from '../../../components/lists/GroupedRow';
 import { SearchField } from '../../../components/SearchField';
 import { Text } from '../../../components/Text';
+import { WriteButton } from '../../../components/WriteButton';
 import type { CatalogCustomer } from '../../../domain/catalog';
 import { findRecentCustomers } from '../../../domain/recentCustomers';
 import { searchRecords } from '../../../domain/search';
 import { useLocale } from '../../../locales/LocaleProvider';
 import type { StackScreenProps } from '../../../navigation/types';
 import { selectCustomers } from '../../../store/catalog/selectors';
-import { selectDraft } from '../../../store/drafts/selectors';
-import { deleteDraft } from '../../../store/drafts/slice';
-import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import { useStartDraft } from './useStartDraft';
+import { useAppSelector } from '../../../store/hooks';
+import { NoCustomersMessage } from '../../customers/NoCustomersMessage';
+import { useTransferDraft } from './useTransferDraft';
 
 interface PickerRow {
   customer: CatalogCustomer;
@@ -41,21 +40,16 @@ export function CustomerPickerScreen({
   navigation,
 }: StackScreenProps<'CustomerPicker'>): ReactElement {
   const { getText } = useLocale();
-  const dispatch = useAppDispatch();
-  const startDraft = useStartDraft();
+  const draftId = route.params?.draftId;
+  const transferDraft = useTransferDraft(draftId);
   const customers = useAppSelector(selectCustomers);
-  const sourceDraft = useAppSelector((state) => route.params && selectDraft(state, route.params.draftId));
   const [searchText, setSearchText] = useState('');
   const query = useDeferredValue(searchText);
   const rows = useMemo(() => buildRows(customers, query), [customers, query]);
 
   function chooseCustomer(customer: CatalogCustomer): void {
-    if (sourceDraft) {
-      startDraft(customer, { lines: sourceDraft.lines, note: sourceDraft.note });
-      dispatch(deleteDraft(sourceDraft.id));
-    } else {
-      navigation.navigate('BrandPicker', { customerId: customer.id });
-    }
+    if (transferDraft) transferDraft(customer);
+    else navigation.navigate('BrandPicker', { customerId: customer.id });
   }
 
   function renderRow({ item: { customer, section, index, rowCount } }: { item: PickerRow }): ReactElement {
@@ -74,7 +68,17 @@ export function CustomerPickerScreen({
   }
 
   return (
-    <Screen title={getText('ordering.chooseCustomer')}>
+    <Screen
+      title={getText('ordering.chooseCustomer')}
+      footer={
+        <WriteButton
+          variant="outline"
+          icon="account-plus-outline"
+          label={getText('customers.newCustomer')}
+          onPress={() => navigation.navigate('CustomerEditor', { startsOrder: true, draftId })}
+        />
+      }
+    >
       <SearchField
         placeholder={getText('ordering.searchCustomers')}
         value={searchText}
@@ -85,17 +89,7 @@ export function CustomerPickerScreen({
         filterKey={query}
         keyExtractor={({ customer }) => String(customer.id)}
         renderItem={renderRow}
-        ListEmptyComponent={
-          customers.length > 0 ? (
-            <NoMatchesMessage />
-          ) : (
-            <StateMessage
-              icon="account-multiple-outline"
-              title={getText('ordering.noCustomers')}
-              message={getText('ordering.noCustomersHint')}
-            />
-          )
-        }
+        ListEmptyComponent={NoCustomersMessage}
       />
     </Screen>
   );

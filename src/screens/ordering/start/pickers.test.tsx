@@ -31,6 +31,18 @@ describe('the customer picker', () => {
 });
 
 describe('the brand picker', () => {
+  it('activates a pending customer, and the order goes on', async () => {
+    await launchSignedIn({ customers: [buildCustomer({ status: 'pending' })] });
+    await pressButton('New order');
+    await pressButton(/Ultramarinos Tajinaste/);
+
+    await pressButton('Activate');
+    await pressButton(/^Valdeluna/);
+    await pressButton('Add Product 1');
+
+    expect(getButton('Submit')).toBeEnabled();
+  });
+
   it("shows the customer's discount and the minimum of the customer's zone", async () => {
     await launchSignedIn({
       brands: [buildBrand({ minOrder: '100.00', minByZone: { canarias: '300.00' } })],

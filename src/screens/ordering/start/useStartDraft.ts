@@ -13,8 +13,11 @@ interface DraftContents extends Partial<Pick<DraftOrder, 'brandId' | 'zone' | 'n
   lines?: readonly LineQuantity[];
 }
 
-/** Returns a function that creates a draft and opens it: for review if it starts with lines. */
-export function useStartDraft(): (customer: Customer, contents: DraftContents) => void {
+/**
+ * Returns a function that creates a draft and opens it: for review if it starts with lines.
+ * That function returns false if it created none.
+ */
+export function useStartDraft(): (customer: Customer, contents: DraftContents) => boolean {
   const navigation = useNavigation();
   const store = useAppStore();
   const { crypto } = useServices();
@@ -24,7 +27,7 @@ export function useStartDraft(): (customer: Customer, contents: DraftContents) =
     const state = store.getState();
     const rules = selectPricingRules(state, customer.id);
     // The second tap of a double tap arrives after the screen has lost the focus.
-    if (!rules || !navigation.isFocused()) return;
+    if (!rules || !navigation.isFocused()) return false;
 
     const draftId = crypto.generateUuid();
     const lines = sourceLines.map((line) => copyLine(line, selectProduct(state, line.productId), rules));
@@ -35,5 +38,6 @@ export function useStartDraft(): (customer: Customer, contents: DraftContents) =
     const builderRoute = { name: 'OrderBuilder', params: { draftId } } as const;
     const reviewRoute = { name: 'OrderReview', params: { draftId } } as const;
     replaceOrderFlow(lines.length > 0 && !isTablet ? [builderRoute, reviewRoute] : [builderRoute]);
+    return true;
   };
 }

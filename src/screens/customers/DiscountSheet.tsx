@@ -1,0 +1,101 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { object } from 'yup';
+import { buildPercentSchema } from '../../components/forms/fieldSchemas';
+import { FormTextField } from '../../components/forms/FormFields';
+import { Hint } from '../../components/Hint';
+import { ButtonRow } from '../../components/layout/ButtonRow';
+import { Notice } from '../../components/Notice';
+import { Sheet } from '../../components/overlays/Sheet';
+import { showToast } from '../../components/overlays/toast';
+import { useErrorToast } from '../../components/overlays/useErrorToast';
+import { Text } from '../../components/Text';
+import { WriteButton } from '../../components/WriteButton';
+import { serializeDecimal } from '../../domain/money';
+import { parsePercentInput } from '../../domain/numberInput';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useLocale } from '../../locales/LocaleProvider';
+import { useDiscountMutation } from '../../queries/customers';
+import type { DiscountTarget } from '../../services/api/customers';
+
+const discountSchema = object({ percent: buildPercentSchema() });
+
+interface DiscountSheetProps {
+  target: DiscountTarget;
+  /** The name of the brand or category. */
+  name: string;
+  /** Undefined for a new discount. */
+  savedPercent: string | undefined;
+  onClose: () => void;
+}
+
+export function DiscountSheet({ target, name, savedPercent, onClose }: DiscountSheetProps): ReactElement {
+  const { getText, describeError, formatDecimalInput } = useLocale();
+  const isOnline = useIsOnline();
+  const showError = useErrorToast();
+  const mutation = useDiscountMutation(target);
+  const { control, handleSubmit } = useForm({
+    resolver: yupResolver(discountSchema),
+    defaultValues: { percent: formatDecimalInput(savedPercent ?? '') },
+  });
+
+  const saveDiscount = handleSubmit(({ percent }) => {
+    const { value: basisPoints } = parsePercentInput(percent);
+    if (basisPoints !== undefined) mutation.mutate(serializeDecimal(basisPoints), { onSuccess: onClose });
+  });
+
+  /** The sheet stays open until the store answers, so that a failure is seen. */
+  function closeUnlessPending(): void {
+    if (!mutation.isPending) onClose();
+  }
+
+  function offerUndo(removedPercent: string): void {
+    onClose();
+    showToast({
+      title: getText('customers.discounts.removed'),
+      message: name,
+      icon: 'trash-can-outline',
+      action: {
+        label: getText('common.undo'),
+        onPress: () => mutation.mutateAsync(removedPercent).catch(showError),
+      },
+    });
+  }
+
+  return (
+    <Sheet
+      title={name}
+      onClose={closeUnlessPending}
+      footer={
+        <ButtonRow>
+          {savedPercent !== undefined && (
+            <WriteButton
+              variant="danger"
+              label={getText('common.remove')}
+              isDisabled={mutation.isPending}
+              onPress={() => mutation.mutate(null, { onSuccess: () => offerUndo(savedPercent) })}
+            />
+          )}
+          <WriteButton label={getText('common.save')} isLoading={mutation.isPending} onPress={saveDiscount} />
+        </ButtonRow>
+      }
+    >
+      <FormTextField
+        control={control}
+        name="percent"
+        label={getText('customers.discounts.percent')}
+        keyboardType="decimal-pad"
+        autoFocus
+        selectTextOnFocus
+        onSubmitEditing={() => saveDiscount()}
+        trailing={<Text color="secondaryText">%</Text>}
+      />
+      <Hint text={getText(`customers.discounts.${target.kind}.rule`)} />
+      {mutation.error && <Notice tone="danger" title={describeError(mutation.error)} />}
+      {!mutation.error && !isOnline && (
+        <Notice tone="warning" icon="wifi-off" title={getText('common.noConnection')} />
+      )}
+    </Sheet>
+  );
+}
