@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/layout/ButtonRow';
 import { QueryContent } from '../../components/layout/QueryContent';
 import { Screen } from '../../components/layout/Screen';
 import { SectionHeader } from '../../components/layout/SectionHeader';
@@ -20,6 +21,7 @@ import { useStartDraft } from '../ordering/start/useStartDraft';
 import { OrderFacts } from './OrderFacts';
 import { OrderLineRow } from './OrderLineRow';
 import { OrderStatusCard } from './OrderStatusCard';
+import { ShareOrderButton } from './sharing/ShareOrderButton';
 import { TotalsCard } from './TotalsCard';
 
 function RepeatOrderButton({ order }: { order: Order }): ReactElement {
@@ -28,7 +30,6 @@ function RepeatOrderButton({ order }: { order: Order }): ReactElement {
   const customer = useAppSelector((state) => selectCustomer(state, order.customerId));
   return (
     <Button
-      icon="repeat"
       label={getText('orders.repeat')}
       isDisabled={!customer}
       onPress={() => customer && startDraft(customer, { lines: order.lines })}
@@ -59,7 +60,14 @@ export function OrderDetailScreen({ route }: StackScreenProps<'OrderDetail'>): R
       title={getText('orders.title', { number: orderId })}
       subtitle={order && `${order.createdBy.name} · ${formatDateTime(order.createdAt)}`}
       actions={order && <OrderStatusBadge status={order.status} />}
-      footer={order && <RepeatOrderButton order={order} />}
+      footer={
+        order && (
+          <ButtonRow>
+            <ShareOrderButton order={order} />
+            <RepeatOrderButton order={order} />
+          </ButtonRow>
+        )
+      }
     >
       <QueryContent query={query}>
         {(loadedOrder) => (

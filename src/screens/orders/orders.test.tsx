@@ -86,6 +86,37 @@ describe('an order', () => {
     expect(store.data.orders[0].status).toBe('pending');
   });
 
+  it('opens its customer', async () => {
+    await openOrderList();
+    await pressButton(/Casa Quintela/);
+
+    await pressButton(/Casa Quintela/);
+
+    expect(screen.getByRole('heading', { name: 'Casa Quintela' })).toBeOnTheScreen();
+  });
+
+  it('is shared as a PDF without a connection', async () => {
+    const { services, disconnectNetwork } = await openOrderList();
+    await pressButton(/Casa Quintela/);
+    await runExternalEvent(disconnectNetwork);
+
+    await pressButton('Share order');
+
+    expect(services.pdfSharing.sharedDocuments).toEqual([
+      { fileName: 'Order-2.pdf', html: expect.stringContaining('Casa Quintela') },
+    ]);
+  });
+
+  it('says so if its PDF cannot be shared', async () => {
+    const { services } = await openOrderList();
+    jest.spyOn(services.pdfSharing, 'sharePdf').mockRejectedValue(new Error('ENOSPC'));
+    await pressButton(/Casa Quintela/);
+
+    await pressButton('Share order');
+
+    expect(screen.getByText('The PDF could not be shared. Try again.')).toBeOnTheScreen();
+  });
+
   it("is repeated at today's prices", async () => {
     await openOrderList({ products: [buildProduct({ price: '25.00' })] });
     await pressButton(/Ultramarinos Tajinaste/);

@@ -16,6 +16,7 @@ import { useServices } from '../../../services/ServicesContext';
 import { selectDraft } from '../../../store/drafts/selectors';
 import { useAppSelector } from '../../../store/hooks';
 import { OrderFacts } from '../../orders/OrderFacts';
+import { ShareOrderButton } from '../../orders/sharing/ShareOrderButton';
 import { TotalsCard } from '../../orders/TotalsCard';
 import { OrderDifference } from './OrderDifference';
 
@@ -44,14 +45,17 @@ export function OrderConfirmationScreen({
       title={getText('orders.title', { number: orderId })}
       leading={<BackButton isClose />}
       footer={
-        <ButtonRow>
-          <Button
-            variant="outline"
-            label={getText('submit.viewOrder')}
-            onPress={() => navigation.replace('OrderDetail', { orderId })}
-          />
+        <>
+          <ButtonRow>
+            {query.data && <ShareOrderButton order={query.data} />}
+            <Button
+              variant="outline"
+              label={getText('submit.viewOrder')}
+              onPress={() => navigation.replace('OrderDetail', { orderId })}
+            />
+          </ButtonRow>
           <Button label={getText('common.done')} onPress={navigation.goBack} />
-        </ButtonRow>
+        </>
       }
     >
       <QueryContent query={query}>
