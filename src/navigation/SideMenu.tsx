@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Avatar } from '../components/Avatar';
+import { CountBadge } from '../components/CountBadge';
 import { Icon } from '../components/Icon';
 import { Fill, Row } from '../components/layout/Stack';
 import { Logo } from '../components/Logo';
@@ -14,6 +15,7 @@ import { radii } from '../theme/metrics';
 import { createThemedStyles } from '../theme/theme';
 import { openTab, replaceRoutes } from './actions';
 import { MENU_DESTINATIONS, TAB_DESTINATIONS } from './destinations';
+import { useDestinationBadge } from './useDestinationBadge';
 
 type Destination = (typeof TAB_DESTINATIONS | typeof MENU_DESTINATIONS)[number];
 
@@ -24,6 +26,7 @@ export function SideMenu({ selectedName }: { selectedName: string }): ReactEleme
   const { getText } = useLocale();
   const insets = useSafeAreaInsets();
   const { displayName, storeName } = useIdentity();
+  const getBadge = useDestinationBadge();
 
   function renderItem(
     { name, labelKey, icon, selectedIcon }: Destination,
@@ -31,11 +34,13 @@ export function SideMenu({ selectedName }: { selectedName: string }): ReactEleme
   ): ReactElement {
     const isSelected = name === selectedName;
     const color = isSelected ? 'text' : 'secondaryText';
+    const { count, hint } = getBadge(name);
     return (
       <Touchable
         key={name}
         role="tab"
         aria-label={getText(labelKey)}
+        accessibilityHint={hint}
         aria-selected={isSelected}
         onPress={onPress}
         style={[styles.item, isSelected && styles.selectedItem]}
@@ -46,6 +51,7 @@ export function SideMenu({ selectedName }: { selectedName: string }): ReactEleme
             {getText(labelKey)}
           </Text>
         </Fill>
+        <CountBadge count={count} />
       </Touchable>
     );
   }

@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { CountBadge } from '../components/CountBadge';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
@@ -9,6 +10,7 @@ import { useIsTablet } from '../hooks/useIsTablet';
 import { useLocale } from '../locales/LocaleProvider';
 import { createThemedStyles } from '../theme/theme';
 import { TAB_DESTINATIONS } from './destinations';
+import { useDestinationBadge } from './useDestinationBadge';
 
 /** Five labels share the width of a small phone, so they grow less than other text. */
 const MAX_LABEL_SCALE = 1.1;
@@ -18,6 +20,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const { getText } = useLocale();
   const isTablet = useIsTablet();
   const isKeyboardVisible = useIsKeyboardVisible();
+  const getBadge = useDestinationBadge();
   if (isTablet || isKeyboardVisible) return null;
 
   return (
@@ -25,11 +28,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
       {TAB_DESTINATIONS.map(({ name, labelKey, icon, selectedIcon }) => {
         const isSelected = state.routes[state.index]?.name === name;
         const color = isSelected ? 'onSelected' : 'secondaryText';
+        const { count, hint } = getBadge(name);
         return (
           <Touchable
             key={name}
             role="tab"
             aria-label={getText(labelKey)}
+            accessibilityHint={hint}
             aria-selected={isSelected}
             onPress={() => navigation.navigate(name)}
             style={styles.tab}
@@ -46,6 +51,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             >
               {getText(labelKey)}
             </Text>
+            <CountBadge count={count} style={styles.badge} />
           </Touchable>
         );
       })}
@@ -62,5 +68,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 6 },
   indicator: { paddingHorizontal: 17, paddingVertical: 4, borderRadius: 15, overflow: 'hidden' },
+  badge: { position: 'absolute', top: 3, left: '56%' },
   selectedIndicator: { backgroundColor: colors.summary },
 }));

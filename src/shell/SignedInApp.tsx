@@ -8,6 +8,7 @@ import { RootNavigator } from '../navigation/RootNavigator';
 import { useDraftAlerts } from '../screens/drafts/useDraftAlerts';
 import { refreshSession } from '../session/refreshSession';
 import { useSession } from '../session/SessionProvider';
+import { AlertsProvider } from './alerts/AlertsProvider';
 import { DemoFrame } from './DemoFrame';
 
 /** A component of its own, so that the state which it observes does not render the navigator again. */
@@ -26,7 +27,7 @@ function SessionEffects(): null {
 
 export function SignedInApp(): ReactElement {
   return (
-    <>
+    <AlertsProvider>
       <Portal.Host>
         <ConfirmationProvider>
           <DemoFrame>
@@ -36,6 +37,6 @@ export function SignedInApp(): ReactElement {
       </Portal.Host>
       <ToastHost />
       <SessionEffects />
-    </>
+    </AlertsProvider>
   );
 }

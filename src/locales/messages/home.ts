@@ -1,6 +1,38 @@
 import { defineMessages } from '../defineMessages';
 
 export const home = defineMessages({
-  en: { greeting: 'Hello, %{name}', dateFormat: 'dddd D MMMM' },
-  es: { greeting: 'Hola, %{name}', dateFormat: 'dddd, D [de] MMMM' },
+  en: {
+    greeting: 'Hello, %{name}',
+    dateFormat: 'dddd D MMMM',
+    pendingCustomers: 'Pending customers',
+    ordersToday: 'Orders today',
+    ordersOnDate: 'Orders on %{date}',
+    openTickets: 'Open tickets',
+    abandonedCarts: 'Abandoned carts',
+    refreshFailed: 'These figures could not be updated',
+    sales: {
+      title: 'Sales, last 14 days',
+      chart: 'Sales by day',
+      empty: 'Your sales will appear here',
+      orderCount: { one: '1 order', other: '%{count} orders' },
+      axis: { units: '€%{value}', thousands: '€%{value}k', millions: '€%{value}M' },
+    },
+  },
+  es: {
+    greeting: 'Hola, %{name}',
+    dateFormat: 'dddd, D [de] MMMM',
+    pendingCustomers: 'Clientes pendientes',
+    ordersToday: 'Pedidos de hoy',
+    ordersOnDate: 'Pedidos del %{date}',
+    openTickets: 'Consultas abiertas',
+    abandonedCarts: 'Carritos abandonados',
+    refreshFailed: 'No se han podido actualizar las cifras',
+    sales: {
+      title: 'Ventas, últimos 14 días',
+      chart: 'Ventas por día',
+      empty: 'Aquí verás tus ventas',
+      orderCount: { one: '1 pedido', other: '%{count} pedidos' },
+      axis: { units: '%{value} €', thousands: '%{value} mil €', millions: '%{value} M€' },
+    },
+  },
 });

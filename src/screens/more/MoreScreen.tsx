@@ -1,14 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Avatar } from '../../components/Avatar';
+import { CountBadge } from '../../components/CountBadge';
 import { Icon } from '../../components/Icon';
 import { RowGroup } from '../../components/layout/Card';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { ListRow } from '../../components/lists/ListRow';
+import { NotificationBell } from '../../components/NotificationBell';
 import { useIdentity } from '../../hooks/useIdentity';
 import { useLocale } from '../../locales/LocaleProvider';
 import { MENU_DESTINATIONS } from '../../navigation/destinations';
+import { useDestinationBadge } from '../../navigation/useDestinationBadge';
 import { useSession } from '../../session/SessionProvider';
 
 export function MoreScreen(): ReactElement {
@@ -16,9 +19,10 @@ export function MoreScreen(): ReactElement {
   const { getText } = useLocale();
   const { role } = useSession().connection;
   const { displayName, storeName } = useIdentity();
+  const getBadge = useDestinationBadge();
 
   return (
-    <Screen title={getText('navigation.more')} leading={null}>
+    <Screen title={getText('navigation.more')} leading={null} actions={<NotificationBell />}>
       <ScrollContent>
         <RowGroup>
           <ListRow
@@ -33,6 +37,7 @@ export function MoreScreen(): ReactElement {
               key={name}
               title={getText(labelKey)}
               leading={<Icon name={icon} />}
+              trailing={<CountBadge count={getBadge(name).count} />}
               onPress={() => navigation.navigate(name)}
             />
           ))}

@@ -1,3 +1,10 @@
-import type { PushServices } from './PushServices';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createPushServices } from './createPushServices';
+import { deviceNotifications } from './deviceNotifications';
+import { createWebSocket } from './webSocket';
 
-export const devicePush: PushServices = { clearNotifications: async () => undefined };
+export const devicePush = createPushServices({
+  storage: AsyncStorage,
+  system: deviceNotifications,
+  createSocket: createWebSocket,
+});
