@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { DeleteButton } from '../../components/DeleteButton';
 import { NameSheet } from '../../components/forms/NameSheet';
 import { SearchableSelectField } from '../../components/forms/PickerField';
 import { formatCategoryPath } from '../../domain/categoryTree';

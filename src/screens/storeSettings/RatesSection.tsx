@@ -1,5 +1,4 @@
 import { type ReactElement, useMemo, useState } from 'react';
-import { DeleteButton } from '../../components/DeleteButton';
 import { NameSheet } from '../../components/forms/NameSheet';
 import { Icon } from '../../components/Icon';
 import { Card, RowGroup } from '../../components/layout/Card';
