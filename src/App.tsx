@@ -7,6 +7,7 @@ import { LocaleProvider } from './locales/LocaleProvider';
 import type { AppServices } from './services/AppServices';
 import { ServicesContext } from './services/ServicesContext';
 import { AuthGate } from './shell/AuthGate';
+import { ErrorBoundary } from './shell/ErrorBoundary';
 import { ThemeProvider } from './theme/ThemeProvider';
 
 export function App({ services }: { services: AppServices }): ReactElement {
@@ -20,11 +21,13 @@ export function App({ services }: { services: AppServices }): ReactElement {
           <ThemeProvider>
             <LocaleProvider services={services}>
               <ServicesContext value={demoServices ?? services}>
-                <AuthGate
-                  key={demoServices ? 'demo' : 'store'}
-                  onStartDemo={async () => setDemoServices(await createDemoServices(services))}
-                  onExitDemo={() => setDemoServices(null)}
-                />
+                <ErrorBoundary>
+                  <AuthGate
+                    key={demoServices ? 'demo' : 'store'}
+                    onStartDemo={async () => setDemoServices(await createDemoServices(services))}
+                    onExitDemo={() => setDemoServices(null)}
+                  />
+                </ErrorBoundary>
               </ServicesContext>
             </LocaleProvider>
           </ThemeProvider>

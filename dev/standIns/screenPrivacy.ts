@@ -1,5 +1,19 @@
 import type { ScreenPrivacy } from '../../src/services/device/screenPrivacy';
 
-export function createFakeScreenPrivacy(): ScreenPrivacy {
-  return {};
+export interface FakeScreenPrivacy extends ScreenPrivacy {
+  isSwitcherProtected: () => boolean;
+}
+
+export function createFakeScreenPrivacy(): FakeScreenPrivacy {
+  let isSwitcherProtected = false;
+  return {
+    isSwitcherProtected: () => isSwitcherProtected,
+    async enableSwitcherProtection() {
+      isSwitcherProtected = true;
+    },
+    async disableSwitcherProtection() {
+      isSwitcherProtected = false;
+    },
+    clearImageCache: async () => undefined,
+  };
 }

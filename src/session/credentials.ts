@@ -1,6 +1,7 @@
 import type { Role } from '../services/api/schema';
 import type { AppServices } from '../services/AppServices';
 import { clearCache } from '../services/cacheStorage';
+import { removePinRecord } from './pinRecord';
 
 const CONNECTION_KEY = 'connection';
 const TOKEN_KEY = 'token';
@@ -35,13 +36,18 @@ export async function readCredentials({
   return token === null ? null : { connection: JSON.parse(connectionJson) as StoreConnection, token };
 }
 
-/** Removes the credentials and every cache. Drafts stay. */
+/** Removes the credentials, the PIN and every cache. Drafts stay. */
 export async function clearCredentials({ storage, keychain }: CredentialServices): Promise<void> {
   await Promise.all([
     storage.removeItem(CONNECTION_KEY),
     keychain.removeItem(TOKEN_KEY),
+    removePinRecord(keychain),
     clearCache(storage),
   ]);
+}
+
+export function writeConnection({ storage }: CredentialServices, connection: StoreConnection): Promise<void> {
+  return storage.setItem(CONNECTION_KEY, JSON.stringify(connection));
 }
 
 export async function writeCredentials(
@@ -51,5 +57,5 @@ export async function writeCredentials(
   // An interrupted sign-out may have left another user's data behind.
   await clearCredentials(services);
   await services.keychain.setItem(TOKEN_KEY, token);
-  await services.storage.setItem(CONNECTION_KEY, JSON.stringify(connection));
+  await writeConnection(services, connection);
 }

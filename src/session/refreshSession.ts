@@ -7,5 +7,6 @@ export async function refreshSession(session: Session): Promise<void> {
     findPlacedOrders(session),
     session.syncCatalog(),
     session.queryClient.invalidateQueries(),
+    session.syncRole(),
   ]);
 }

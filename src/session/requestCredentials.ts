@@ -1,11 +1,23 @@
-import { fetchHealth, fetchProfile, requestToken } from '../services/api/auth';
+import type { Language } from '../locales/defineMessages';
+import { fetchHealth, fetchProfile, requestToken, verifyCode } from '../services/api/auth';
 import { type ApiClient, createApiClient } from '../services/api/client';
 import { ApiError, hasErrorCode } from '../services/api/errors';
-import type { LoginRequest } from '../services/api/schema';
+import type { LoginRequest, LoginResponse } from '../services/api/schema';
 import type { AppServices } from '../services/AppServices';
 import type { Credentials } from './credentials';
 
 type SignInServices = Pick<AppServices, 'transport' | 'crypto'>;
+
+/** What the user enters at Login. */
+export interface LoginDetails extends LoginRequest {
+  baseUrl: string;
+}
+
+/** A login that waits for its two-step code. It is held only in memory. */
+export interface PendingLogin {
+  details: LoginDetails;
+  loginToken: string;
+}
 
 /** Runs before the password is sent, so that a mistyped address never receives it. */
 async function verifyGranelServer(client: ApiClient): Promise<void> {
@@ -34,13 +46,21 @@ export async function buildCredentials(
   };
 }
 
-export async function requestCredentials(
-  services: SignInServices,
-  baseUrl: string,
-  request: LoginRequest,
-): Promise<Credentials> {
-  const client = createApiClient({ baseUrl, transport: services.transport });
+/** If the reply has `twoFactorRequired`, its token is good only for `verifyLogin`. */
+export async function requestLogin(
+  { transport }: SignInServices,
+  { baseUrl, ...request }: LoginDetails,
+  language: Language,
+): Promise<LoginResponse> {
+  const client = createApiClient({ baseUrl, transport });
   await verifyGranelServer(client);
-  const { token } = await requestToken(client, request);
-  return buildCredentials(services, baseUrl, token);
+  return requestToken(client, request, language);
+}
+
+export function verifyLogin(
+  { transport }: SignInServices,
+  { details, loginToken }: PendingLogin,
+  code: string,
+): Promise<LoginResponse> {
+  return verifyCode(createApiClient({ baseUrl: details.baseUrl, transport, token: loginToken }), code);
 }

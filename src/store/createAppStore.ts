@@ -2,11 +2,13 @@ import { combineReducers, configureStore, type Store } from '@reduxjs/toolkit';
 import { catalogReducer } from './catalog/slice';
 import { connectivityReducer } from './connectivity';
 import { draftsReducer } from './drafts/slice';
+import { lockReducer } from './lock';
 
 const rootReducer = combineReducers({
   catalog: catalogReducer,
   connectivity: connectivityReducer,
   drafts: draftsReducer,
+  lock: lockReducer,
 });
 
 export type RootState = ReturnType<typeof rootReducer>;

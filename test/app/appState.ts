@@ -1,5 +1,5 @@
 import { AppState, type AppStateStatus } from 'react-native';
-import { runExternalEvent } from './actions';
+import { advanceClock, runExternalEvent } from './actions';
 
 const listeners = new Set<(status: AppStateStatus) => void>();
 
@@ -18,4 +18,10 @@ export function setAppState(status: AppStateStatus) {
     AppState.currentState = status;
     [...listeners].forEach((listener) => listener(status));
   });
+}
+
+export async function backgroundAppFor(durationMs: number) {
+  await setAppState('background');
+  await advanceClock(durationMs);
+  await setAppState('active');
 }

@@ -12,7 +12,7 @@ export async function openTestSession(environment: TestEnvironment) {
   await waitForImmediate();
   openSessions.at(-1)?.close();
   const credentials = (await readCredentials(environment.services)) ?? (await storeCredentials(environment));
-  const session = await openSession(environment.services, credentials, jest.fn());
+  const session = await openSession(environment.services, credentials);
   openSessions.push(session);
   await waitForImmediate();
   return session;

@@ -12,10 +12,7 @@ import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { parseStoreUrl } from '../../domain/storeUrl';
 import { useLocale } from '../../locales/LocaleProvider';
-import { useServices } from '../../services/ServicesContext';
-import { useAuth } from '../../session/AuthContext';
-import type { StoreConnection } from '../../session/credentials';
-import { requestCredentials } from '../../session/requestCredentials';
+import type { LoginDetails } from '../../session/requestCredentials';
 
 const loginSchema = object({
   storeUrl: buildTextSchema((text) => {
@@ -28,10 +25,14 @@ const loginSchema = object({
 
 const VERBATIM_INPUT = { autoCapitalize: 'none', autoCorrect: false } as const;
 
-export function LoginForm({ lastConnection }: { lastConnection?: StoreConnection }): ReactElement {
+interface LoginFormProps {
+  initialDetails?: Partial<LoginDetails>;
+  /** The form shows a rejection and keeps its values. */
+  onSubmit: (details: LoginDetails) => Promise<void>;
+}
+
+export function LoginForm({ initialDetails, onSubmit }: LoginFormProps): ReactElement {
   const { getText, describeError } = useLocale();
-  const services = useServices();
-  const { signIn } = useAuth();
   const [signInError, setSignInError] = useState<unknown>(null);
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
   const [isHelpVisible, setIsHelpVisible] = useState(false);
@@ -39,9 +40,9 @@ export function LoginForm({ lastConnection }: { lastConnection?: StoreConnection
     resolver: yupResolver(loginSchema),
     mode: 'onChange',
     defaultValues: {
-      storeUrl: lastConnection?.baseUrl ?? '',
-      username: lastConnection?.username ?? '',
-      applicationPassword: '',
+      storeUrl: initialDetails?.baseUrl ?? '',
+      username: initialDetails?.username ?? '',
+      applicationPassword: initialDetails?.applicationPassword ?? '',
     },
   });
 
@@ -49,7 +50,7 @@ export function LoginForm({ lastConnection }: { lastConnection?: StoreConnection
     const { value: baseUrl } = parseStoreUrl(storeUrl);
     if (baseUrl === undefined) return;
     setSignInError(null);
-    await requestCredentials(services, baseUrl, request).then(signIn).catch(setSignInError);
+    await onSubmit({ baseUrl, ...request }).catch(setSignInError);
   });
 
   return (

@@ -1,18 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { DEV_STORE_URL } from '../../../dev/storeUrl';
 import { fillField, getButton } from '../../../test/app/actions';
-import { createTestEnvironment } from '../../../test/app/environment';
-import { renderApp } from '../../../test/app/launch';
-import { signIn, submitLogin, TEST_PASSWORD } from '../../../test/app/login';
-import { buildAccount } from '../../../test/builders';
-
-async function launchFreshInstall(account = {}) {
-  const environment = createTestEnvironment({
-    accounts: [buildAccount({ applicationPassword: TEST_PASSWORD, ...account })],
-  });
-  await renderApp(environment);
-  return environment;
-}
+import { launchFreshInstall } from '../../../test/app/launch';
+import { signIn, submitLogin } from '../../../test/app/login';
 
 describe('Login', () => {
   it('acceptance check 1: a plain http URL shows an inline error and disables Sign in', async () => {
@@ -40,6 +30,17 @@ describe('Login', () => {
 
     expect(screen.getByText('Hello, Marta')).toBeOnTheScreen();
   });
+
+  it.each(['abcd efgh ijkl mnop', 'abcdefghijklmnop'])(
+    'accepts the password pasted as "%s"',
+    async (password) => {
+      await launchFreshInstall({ applicationPassword: 'abcd efgh ijkl mnop' });
+
+      await submitLogin({ password });
+
+      expect(screen.getByText('Choose a PIN')).toBeOnTheScreen();
+    },
+  );
 
   it('keeps the token out of the general storage', async () => {
     const { services, store } = await launchFreshInstall();
