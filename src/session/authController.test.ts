@@ -34,6 +34,8 @@ describe('the auth controller', () => {
 
   it.each([
     ['push', 'clearNotifications'],
+    ['files', 'deleteCachedFiles'],
+    ['pdfSharing', 'deleteSharedPdfs'],
     ['screenPrivacy', 'clearImageCache'],
   ])('calls %s.%s at sign-out', async (serviceName, functionName) => {
     const spy = jest.spyOn(environment.services[serviceName], functionName);

@@ -6,6 +6,8 @@ export async function eraseLocalData(services: AppServices): Promise<void> {
   await Promise.allSettled([
     clearCredentials(services),
     services.push.clearNotifications(),
+    services.files.deleteCachedFiles(),
+    services.pdfSharing.deleteSharedPdfs(),
     services.screenPrivacy.clearImageCache(),
   ]);
 }
