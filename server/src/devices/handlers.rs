@@ -1,8 +1,8 @@
-use actix_web::put;
 use actix_web::web::{Data, Json};
+use actix_web::{HttpResponse, delete, put};
 
 use super::models::DeviceRegistration;
-use super::queries::save_device;
+use super::queries::{delete_device_by_session, save_device};
 use crate::auth::AuthSession;
 use crate::error::ApiResult;
 use crate::http::JsonBody;
@@ -23,6 +23,22 @@ pub async fn register_staff_device(
     JsonBody(device): JsonBody<DeviceRegistration>,
 ) -> ApiResult<Json<DeviceRegistration>> {
     register_device(&state, &session, device).await.map(Json)
+}
+
+/// Stop pushes to this session's device
+///
+/// For a device that can no longer show them: an accepted push would cancel the fallback email.
+/// Also succeeds when no device is registered.
+#[utoipa::path(tag = "notifications", responses((status = NO_CONTENT)))]
+#[delete("/devices")]
+pub async fn unregister_staff_device(
+    state: Data<AppState>,
+    session: AuthSession,
+) -> ApiResult<HttpResponse> {
+    let mut transaction = state.database.begin_write().await?;
+    delete_device_by_session(&mut transaction, &session.id).await?;
+    transaction.commit().await?;
+    Ok(HttpResponse::NoContent().finish())
 }
 
 /// Register the customer's device for pushes

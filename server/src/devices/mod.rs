@@ -11,5 +11,7 @@ pub fn configure_customer_routes(config: &mut ServiceConfig) {
 }
 
 pub fn configure_staff_routes(config: &mut ServiceConfig) {
-    config.service(handlers::register_staff_device);
+    config
+        .service(handlers::register_staff_device)
+        .service(handlers::unregister_staff_device);
 }

@@ -41,9 +41,23 @@ pub async fn has_device(executor: impl SqliteExecutor<'_>, session_id: &str) -> 
     Ok(query.bind(session_id).fetch_one(executor).await?)
 }
 
-pub async fn delete_device(transaction: &mut WriteTransaction, token: &str) -> ApiResult<()> {
+pub async fn delete_device_by_token(
+    transaction: &mut WriteTransaction,
+    token: &str,
+) -> ApiResult<()> {
     sqlx::query("DELETE FROM devices WHERE token = ?")
         .bind(token)
+        .execute(transaction.connection())
+        .await?;
+    Ok(())
+}
+
+pub async fn delete_device_by_session(
+    transaction: &mut WriteTransaction,
+    session_id: &str,
+) -> ApiResult<()> {
+    sqlx::query("DELETE FROM devices WHERE session_id = ?")
+        .bind(session_id)
         .execute(transaction.connection())
         .await?;
     Ok(())

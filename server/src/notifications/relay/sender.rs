@@ -9,7 +9,7 @@ use tokio::task::JoinSet;
 use super::gorush::{PushOutcome, RelayClient};
 use super::queries::{self, Delivery};
 use crate::database::{ChangedResource, WriteTransaction};
-use crate::devices::queries::delete_device;
+use crate::devices::queries::delete_device_by_token;
 use crate::error::ApiResult;
 use crate::notifications::acknowledgements::delete_email_deliveries;
 use crate::notifications::models::PushChannel;
@@ -123,7 +123,9 @@ async fn save_attempt(transaction: &mut WriteTransaction, attempt: &Attempt) -> 
             queries::mark_delivery_accepted(transaction, delivery.id).await?;
             delete_email_deliveries(transaction, &[delivery.notification.id]).await
         }
-        Some(PushOutcome::TokenUnregistered) => delete_device(transaction, &delivery.token).await,
+        Some(PushOutcome::TokenUnregistered) => {
+            delete_device_by_token(transaction, &delivery.token).await
+        }
         Some(PushOutcome::Failed) => {
             let delay = calculate_retry_delay(delivery.failure_count);
             queries::schedule_retry(transaction, delivery.id, delay).await

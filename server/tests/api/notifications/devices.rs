@@ -117,3 +117,23 @@ async fn rejects_a_blank_token() {
 
     reply.expect_field_error("token", "required");
 }
+
+#[tokio::test]
+async fn stops_pushes_only_to_the_device_that_unregisters() {
+    let fixture = create_relay_fixture().await;
+    let tablet = fixture.shop.server.create_admin_session().await;
+    register_device(&tablet, "/devices", "tablet-token").await;
+
+    fixture
+        .shop
+        .admin
+        .delete("/devices")
+        .await
+        .expect_status(204);
+    fixture.shop.customer.place_storefront_order().await;
+
+    assert_eq!(
+        fixture.drain_push_field("tokens").await,
+        [json!(["tablet-token"])]
+    );
+}
