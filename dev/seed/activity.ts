@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import type { StoredCart } from '../../src/demo/storeData';
+import { markNotificationsRead } from '../../src/services/api/notifications';
 import { fetchAllPages } from '../../src/services/api/paging';
+import { createPushMessage } from '../../src/services/api/pushMessages';
 import type { Notification, PushMessage, Ticket, TicketMessage } from '../../src/services/api/schema';
+import { createTicketMessage, updateTicketStatus } from '../../src/services/api/tickets';
 import { answerTicket, openTicket, saveCart } from '../simulator/storefront';
 import {
   getCustomerClient,
@@ -31,14 +34,10 @@ async function seedTicketMessage(
   } else if (message.author === 'customer') {
     await answerTicket(customerClient, ticketId, body);
   } else {
-    await client.post(
-      `/tickets/${ticketId}/messages`,
-      { body },
-      { headers: { 'Idempotency-Key': randomUUID() } },
-    );
+    await createTicketMessage(client, ticketId, { idempotencyKey: randomUUID(), body });
   }
   if (message === ticket.messages.at(-1))
-    await client.patch(`/tickets/${getServerId(ids.tickets, ticket.id)}`, { status: ticket.status });
+    await updateTicketStatus(client, getServerId(ids.tickets, ticket.id), ticket.status);
 }
 
 async function seedCart(context: SeedContext, { customerId, lines }: StoredCart): Promise<void> {
@@ -48,7 +47,7 @@ async function seedCart(context: SeedContext, { customerId, lines }: StoredCart)
 async function seedPushMessage({ client, ids }: SeedContext, message: PushMessage): Promise<void> {
   const { id, audience, title, body } = message;
   const customerId = getOptionalServerId(ids.customers, message.customerId);
-  await client.post('/push-messages', { id, audience, customerId, title, body });
+  await createPushMessage(client, { id, audience, customerId, title, body });
 }
 
 /** Replays the sample's events from the oldest to the newest, so that each list has the demo's sort order. */
@@ -81,5 +80,5 @@ export async function seedActivity(context: SeedContext): Promise<void> {
 export async function markOlderNotificationsRead({ client, sample }: SeedContext): Promise<void> {
   const unreadCount = sample.notifications.filter(({ read }) => !read).length;
   const notifications = await fetchAllPages<Notification>(client, '/notifications');
-  await client.post('/notifications/read', { ids: notifications.slice(unreadCount).map(({ id }) => id) });
+  await markNotificationsRead(client, { ids: notifications.slice(unreadCount).map(({ id }) => id) });
 }

@@ -1,4 +1,5 @@
-import type { NewBrand, NewCustomer, NewOrder, NewProduct } from '../../src/services/api/schema';
+import type { SignUpRequest } from '../../dev/simulator/storefront';
+import type { NewBrand, NewCustomer, NewOrder, NewProduct, NewTicket } from '../../src/services/api/schema';
 
 // Each test has a new store, in which the first record of every kind gets id 1.
 
@@ -14,3 +15,16 @@ export const NEW_ORDER: NewOrder = {
   lines: [{ productId: 1, qty: 3 }],
   expectedTotal: '60.00',
 };
+export const SIGN_UP: SignUpRequest = {
+  name: 'Brais Quintela',
+  company: 'Casa Quintela',
+  email: 'pedidos@quintela.example',
+  zone: 'peninsula',
+};
+export const OTHER_SIGN_UP: SignUpRequest = {
+  name: 'Pelayo',
+  company: 'Confitería Ordóñez',
+  email: 'pedidos@dulce.example',
+  zone: 'peninsula',
+};
+export const NEW_TICKET: NewTicket = { subject: 'Broken jars', body: 'Three jars arrived broken.' };

@@ -1,5 +1,7 @@
 import { seedStore } from '../../dev/seed';
 import { fetchCustomerPage } from '../../src/services/api/customers';
+import { fetchDashboard } from '../../src/services/api/dashboard';
+import { fetchNotificationSummary } from '../../src/services/api/notifications';
 import { fetchProductPage } from '../../src/services/api/products';
 import { openServerStore, setUpStore } from './stores';
 
@@ -12,6 +14,15 @@ describe('seedStore', () => {
     const { items } = await fetchCustomerPage(store.admin, { search: 'tajinaste' });
 
     expect(items).toMatchObject([{ lastOrder: { total: '594.94' } }]);
+  });
+
+  it('gives Home the counts that the demo shows', async () => {
+    expect(await fetchDashboard(store.admin)).toMatchObject({
+      pendingCustomers: 2,
+      openTickets: 3,
+      abandonedCarts: 5,
+    });
+    expect(await fetchNotificationSummary(store.admin)).toMatchObject({ unreadCount: 3 });
   });
 
   it('leaves the stock that the demo shows', async () => {

@@ -2,17 +2,20 @@ import { buildServer } from '../../dev/server/build';
 import { NODE_TRANSPORT } from '../../dev/server/client';
 import { ADMIN_USER, MANAGER_USER, type StaffLogins } from '../../dev/server/commands';
 import { startTemporaryServer } from '../../dev/server/temporaryServer';
+import type { SignUpRequest } from '../../dev/simulator/storefront';
 import { DEV_STORE_URL } from '../../dev/storeUrl';
 import { createMemoryStore } from '../../src/demo/memoryStore';
 import { createEmptyStoreData } from '../../src/demo/storeData';
 import { requestToken } from '../../src/services/api/auth';
 import { type ApiClient, createApiClient } from '../../src/services/api/client';
 import type { Transport } from '../../src/services/api/transport';
+import { signUpInMemory, signUpOnServer, type StorefrontCustomer } from './storefronts';
 
 interface StoreBackend {
   url: string;
   transport: Transport;
   logins: StaffLogins;
+  signUpCustomer: (request: SignUpRequest) => Promise<StorefrontCustomer>;
   dispose: () => Promise<void>;
 }
 
@@ -45,8 +48,14 @@ function openMemoryStore(): Promise<ContractStore> {
     { id: 1, ...ADMIN_USER, ...logins.admin },
     { id: 2, ...MANAGER_USER, ...logins.manager },
   ];
-  const { transport } = createMemoryStore({ ...createEmptyStoreData(), accounts });
-  return signInStaff({ url: DEV_STORE_URL, transport, logins, dispose: async () => {} });
+  const store = createMemoryStore({ ...createEmptyStoreData(), accounts });
+  return signInStaff({
+    url: DEV_STORE_URL,
+    transport: store.transport,
+    logins,
+    signUpCustomer: (request) => signUpInMemory(store, request),
+    dispose: async () => {},
+  });
 }
 
 let serverBuild: Promise<string> | undefined;
@@ -54,7 +63,13 @@ let serverBuild: Promise<string> | undefined;
 export async function openServerStore(): Promise<ContractStore> {
   serverBuild ??= buildServer();
   const { url, logins, dispose } = await startTemporaryServer(await serverBuild);
-  return signInStaff({ url, transport: NODE_TRANSPORT, logins, dispose });
+  return signInStaff({
+    url,
+    transport: NODE_TRANSPORT,
+    logins,
+    signUpCustomer: (request) => signUpOnServer(url, request),
+    dispose,
+  });
 }
 
 /** The table for `describe.each`: every contract test runs against both implementations. */

@@ -1,5 +1,7 @@
 import { parseEanInput } from '../../domain/barcodes';
+import { fetchCartPage } from '../../services/api/carts';
 import { createApiClient } from '../../services/api/client';
+import { fetchDashboard } from '../../services/api/dashboard';
 import { createMemoryStore } from '../memoryStore';
 import { priceOrder } from '../orderPricing';
 import { getRecord } from '../records';
@@ -39,7 +41,7 @@ describe('createSampleStoreData', () => {
       afterEach(() => jest.useRealTimers());
 
       it('has the same dashboard counts', async () => {
-        expect((await client.get('/dashboard')).data).toMatchObject({
+        expect(await fetchDashboard(client)).toMatchObject({
           date: '2026-05-20',
           pendingCustomers: 2,
           ordersToday: 4,
@@ -59,7 +61,7 @@ describe('createSampleStoreData', () => {
       });
 
       it('has one cart whose customer has ordered since', async () => {
-        const { items } = (await client.get('/carts')).data;
+        const { items } = await fetchCartPage(client, {});
 
         expect(items.map(({ laterOrderId }) => laterOrderId)).toEqual([null, null, null, null, 1040]);
       });
