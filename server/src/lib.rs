@@ -1,6 +1,7 @@
 //! The store server behind the Granel app: an HTTP API over one SQLite database.
 
 pub mod auth;
+pub mod banners;
 pub mod barcode;
 pub mod brands;
 pub mod carts;
@@ -11,11 +12,13 @@ pub mod customers;
 pub mod dashboard;
 pub mod database;
 pub mod devices;
+pub mod documents;
 pub mod error;
 pub mod health;
 pub mod http;
 pub mod language;
 pub mod mail;
+pub mod media;
 pub mod money;
 pub mod notifications;
 pub mod openapi;
@@ -32,5 +35,6 @@ pub mod storefront;
 pub mod text;
 pub mod tickets;
 pub mod time;
+pub mod transfer;
 pub mod users;
 pub mod validation;

@@ -4,8 +4,9 @@ use utoipa_actix_web::service_config::ServiceConfig;
 
 use crate::auth::Access;
 use crate::{
-    auth, brands, carts, categories, customers, dashboard, devices, health, notifications, orders,
-    products, push_messages, rates, settings, storefront, tickets,
+    auth, banners, brands, carts, categories, customers, dashboard, devices, documents, health,
+    media, notifications, orders, products, push_messages, rates, settings, storefront, tickets,
+    transfer,
 };
 
 /// Registers the routes of one access level. The router and the OpenAPI document both call this.
@@ -13,7 +14,9 @@ pub fn configure_routes(access: Access, config: &mut ServiceConfig) {
     match access {
         Access::Public => {
             auth::configure_public_routes(config);
+            banners::configure_public_routes(config);
             health::configure_public_routes(config);
+            media::configure_public_routes(config);
             notifications::configure_public_routes(config);
             storefront::configure_public_routes(config);
         }
@@ -22,23 +25,30 @@ pub fn configure_routes(access: Access, config: &mut ServiceConfig) {
             auth::configure_customer_routes(config);
             carts::configure_customer_routes(config);
             devices::configure_customer_routes(config);
+            documents::configure_customer_routes(config);
             notifications::configure_customer_routes(config);
             storefront::configure_customer_routes(config);
         }
-        Access::StaffOrCustomer => {}
+        Access::StaffOrCustomer => documents::configure_staff_or_customer_routes(config),
         Access::Admin => {
+            banners::configure_admin_routes(config);
             brands::configure_admin_routes(config);
+            documents::configure_admin_routes(config);
             rates::configure_admin_routes(config);
             settings::configure_admin_routes(config);
+            transfer::configure_admin_routes(config);
         }
         Access::Staff => {
             auth::configure_staff_routes(config);
+            banners::configure_staff_routes(config);
             brands::configure_staff_routes(config);
             carts::configure_staff_routes(config);
             categories::configure_staff_routes(config);
             customers::configure_staff_routes(config);
             dashboard::configure_staff_routes(config);
             devices::configure_staff_routes(config);
+            documents::configure_staff_routes(config);
+            media::configure_staff_routes(config);
             notifications::configure_staff_routes(config);
             orders::configure_staff_routes(config);
             products::configure_staff_routes(config);

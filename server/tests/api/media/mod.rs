@@ -1,0 +1,1 @@
+//! Product images, brand documents and banners.
