@@ -51,8 +51,12 @@ pub enum ApiError {
     PayloadTooLarge { limit_bytes: usize },
     #[error("{}", join_messages(.0))]
     ValidationFailed(Vec<FieldError>),
-    #[error("nothing was imported: {}", join_messages(.0))]
-    ImportFailed(Vec<FieldError>),
+    /// `errors` holds the first ones of `error_count`.
+    #[error("nothing was imported: {}", join_messages(.errors))]
+    ImportFailed {
+        errors: Vec<FieldError>,
+        error_count: usize,
+    },
     /// `order_id` is set when the key belongs to an order.
     #[error("the Idempotency-Key was already used with a different body")]
     IdempotencyKeyReused { order_id: Option<i64> },

@@ -55,6 +55,10 @@ pub struct Problem {
     #[serde(skip_serializing_if = "Option::is_none")]
     #[schema(nullable = false)]
     errors: Option<Vec<FieldError>>,
+    /// With `import_failed`, whose `errors` lists only the first ones.
+    #[serde(skip_serializing_if = "Option::is_none")]
+    #[schema(nullable = false)]
+    error_count: Option<usize>,
     /// With `idempotency_key_reused` and `cart_already_ordered`.
     #[serde(skip_serializing_if = "Option::is_none")]
     #[schema(nullable = false)]
@@ -123,6 +127,7 @@ impl From<&ApiError> for Problem {
             detail: error.to_string(),
             code,
             errors: None,
+            error_count: None,
             order_id: None,
             total: None,
             product_ids: None,
@@ -130,8 +135,13 @@ impl From<&ApiError> for Problem {
             lines: None,
         };
         match error {
-            ApiError::ValidationFailed(errors) | ApiError::ImportFailed(errors) => {
+            ApiError::ValidationFailed(errors) => problem.errors = Some(errors.clone()),
+            ApiError::ImportFailed {
+                errors,
+                error_count,
+            } => {
                 problem.errors = Some(errors.clone());
+                problem.error_count = Some(*error_count);
             }
             ApiError::IdempotencyKeyReused { order_id } => problem.order_id = *order_id,
             ApiError::CartAlreadyOrdered { order_id } => problem.order_id = Some(*order_id),
