@@ -101,7 +101,7 @@ fn classify_error(error: &ApiError) -> (StatusCode, ProblemCode) {
         ApiError::InsufficientStock(_) => (StatusCode::CONFLICT, Code::InsufficientStock),
         ApiError::PayloadTooLarge { .. } => (StatusCode::PAYLOAD_TOO_LARGE, Code::PayloadTooLarge),
         ApiError::ValidationFailed(_) => (UNPROCESSABLE, Code::ValidationFailed),
-        ApiError::ImportFailed(_) => (UNPROCESSABLE, Code::ImportFailed),
+        ApiError::ImportFailed { .. } => (UNPROCESSABLE, Code::ImportFailed),
         ApiError::IdempotencyKeyReused { .. } => (UNPROCESSABLE, Code::IdempotencyKeyReused),
         ApiError::CustomerNotActive => (UNPROCESSABLE, Code::CustomerNotActive),
         ApiError::ZoneNotAllowed => (UNPROCESSABLE, Code::ZoneNotAllowed),
