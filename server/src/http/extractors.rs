@@ -83,7 +83,7 @@ fn convert_payload_error(error: JsonPayloadError) -> ApiError {
     }
 }
 
-fn convert_field_error(error: serde_path_to_error::Error<impl Display>) -> ApiError {
+pub(super) fn convert_field_error(error: serde_path_to_error::Error<impl Display>) -> ApiError {
     let path = error.path().to_string();
     let reason = error.inner().to_string();
     // Serde reports a missing field at its parent's path, and names it only in the message.
