@@ -71,7 +71,7 @@ pub async fn update_category(
 
 /// Delete a category
 ///
-/// Answers 409 `in_use` while a subcategory, a product or a discount refers to it.
+/// Answers 409 `in_use` while a subcategory, a product, a discount or a banner refers to it.
 #[utoipa::path(tag = "categories", responses((status = NO_CONTENT)))]
 #[delete("/categories/{id}")]
 pub async fn delete_category(state: Data<AppState>, id: Path<i64>) -> ApiResult<HttpResponse> {
