@@ -3,11 +3,11 @@ import type { Keychain } from '../../src/services/device/keychain';
 import { createFakeBarcodeCamera } from './barcodeCamera';
 import { createFakeBiometrics } from './biometrics';
 import { createBrowserFiles } from './browserFiles';
+import { createBrowserPdfSharing } from './browserPdfSharing';
 import { createBrowserPhotos } from './browserPhotos';
 import { createBrowserPush } from './browserPush';
 import { createFakeNetwork } from './network';
 import { configurePreviewPage } from './previewPage';
-import { createFakePdfSharing } from './pdfSharing';
 import { createFakeScreenPrivacy } from './screenPrivacy';
 
 const browserKeychain: Keychain = {
@@ -31,7 +31,7 @@ export function createBrowserStandIns(): Partial<AppServices> {
     screenPrivacy: createFakeScreenPrivacy(),
     photos: createBrowserPhotos(),
     files: createBrowserFiles(),
-    pdfSharing: createFakePdfSharing(),
+    pdfSharing: createBrowserPdfSharing(),
     push: createBrowserPush(),
   };
   Object.assign(globalThis, { standIns });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { advanceClock, fillField, pressButton, selectOption } from '../../../test/app/actions';
 import { launchToCustomerDetail, launchToCustomers, listPatchBodies } from '../../../test/app/customers';
 import { launchSignedIn } from '../../../test/app/launch';
-import { buildCustomer } from '../../../test/builders';
+import { buildCustomer, buildDraft, buildDraftLine } from '../../../test/builders';
 
 async function fillRequiredFields() {
   await fillField('Shop or company', 'Casa Quintela');
@@ -95,6 +95,22 @@ describe('a new customer', () => {
     await pressButton('Add Product 1');
 
     expect(await readStoredDrafts()).toMatchObject([{ customerId: 2, customerName: 'Casa Quintela' }]);
+  });
+
+  it('takes over a draft whose customer is missing', async () => {
+    const { readStoredDrafts } = await launchSignedIn({
+      drafts: [buildDraft({ customerId: 99, lines: [buildDraftLine({ qty: 3 })] })],
+    });
+    await pressButton(/Ultramarinos Tajinaste/);
+    await pressButton('Choose a customer');
+    await pressButton('New customer');
+    await fillRequiredFields();
+
+    await pressButton('Save and continue');
+
+    expect(await readStoredDrafts()).toMatchObject([{ customerId: 2, lines: [{ qty: 3 }] }]);
+    expect(screen.getByRole('heading', { name: 'Review order' })).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Shop or company', { includeHiddenElements: true })).toBeNull();
   });
 });
 

@@ -3,12 +3,12 @@ import { useLocale } from '../../locales/LocaleProvider';
 import { replaceRoutes } from '../../navigation/actions';
 import type { StackScreenProps } from '../../navigation/types';
 import { useUpdateCustomerMutation } from '../../queries/customers';
-import type { Customer } from '../../services/api/schema';
+import type { Customer, NewCustomer } from '../../services/api/schema';
 import { selectCustomer } from '../../store/catalog/selectors';
 import { useAppSelector } from '../../store/hooks';
+import { pickChangedFields } from '../../utils/pickChangedFields';
 import { useTransferDraft } from '../ordering/start/useTransferDraft';
 import { CustomerForm } from './CustomerForm';
-import { buildCustomerPatch } from './customerFormValues';
 import { DuplicateCustomerSheet } from './DuplicateCustomerSheet';
 import { MissingCustomer } from './MissingCustomer';
 import { useCustomerCreation } from './useCustomerCreation';
@@ -57,7 +57,7 @@ function ExistingCustomerEditor({
       title={getText('customers.editCustomer')}
       submitLabel={getText('common.saveChanges')}
       initialCustomer={initialCustomer}
-      onSubmit={(request) => mutation.mutateAsync(buildCustomerPatch(initialCustomer, request))}
+      onSubmit={(request) => mutation.mutateAsync(pickChangedFields<NewCustomer>(initialCustomer, request))}
       onSaved={onSaved}
     />
   );

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { FieldRow } from '../../components/forms/FieldRow';
 import { FormSelectField, FormTextField } from '../../components/forms/FormFields';
 import { SectionHeader } from '../../components/layout/SectionHeader';
-import { Column, Row } from '../../components/layout/Stack';
+import { Column } from '../../components/layout/Stack';
 import { useLocale } from '../../locales/LocaleProvider';
 import { selectSettings } from '../../store/catalog/selectors';
 import { useAppSelector } from '../../store/hooks';
@@ -82,25 +82,21 @@ export function CustomerFields({ form }: { form: UseFormReturn<CustomerFormValue
           label={getText('customers.field.address')}
           multiline
         />
-        <Row gap={12} style={styles.row}>
+        <FieldRow>
           <FormTextField
             {...CODE_INPUT}
             control={control}
             name="taxId"
             label={getText('customers.field.taxId')}
-            style={styles.cell}
           />
           <FormTextField
             {...CODE_INPUT}
             control={control}
             name="customerCode"
             label={getText('customers.field.customerCode')}
-            style={styles.cell}
           />
-        </Row>
+        </FieldRow>
       </Column>
     </Column>
   );
 }
-
-const styles = StyleSheet.create({ row: { alignItems: 'flex-start' }, cell: { flex: 1 } });

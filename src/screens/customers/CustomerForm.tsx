@@ -1,14 +1,13 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { showFieldErrors } from '../../components/forms/showFieldErrors';
+import { SaveFooter } from '../../components/forms/SaveFooter';
+import { useFormSubmit } from '../../components/forms/useFormSubmit';
 import { useUnsavedChangesGuard } from '../../components/forms/useUnsavedChangesGuard';
 import { BackButton } from '../../components/layout/BackButton';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
-import { Notice } from '../../components/Notice';
 import { showToast } from '../../components/overlays/toast';
-import { WriteButton } from '../../components/WriteButton';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { Customer, NewCustomer } from '../../services/api/schema';
 import { CustomerFields } from './CustomerFields';
@@ -36,13 +35,13 @@ export function CustomerForm({
   onSubmit,
   onSaved,
 }: CustomerFormProps): ReactElement {
-  const { getText, describeError } = useLocale();
+  const { getText } = useLocale();
   const [savedCustomer, setSavedCustomer] = useState<Customer>();
   const form = useForm<CustomerFormValues>({
     resolver: yupResolver(customerSchema),
     defaultValues: buildFormValues(initialCustomer),
   });
-  const { isDirty, isSubmitting, errors } = form.formState;
+  const { isDirty, isSubmitting } = form.formState;
   useUnsavedChangesGuard(isDirty && !savedCustomer);
 
   const finishSave = useEffectEvent((customer: Customer) => {
@@ -53,13 +52,9 @@ export function CustomerForm({
     if (savedCustomer) finishSave(savedCustomer);
   }, [savedCustomer]);
 
-  const submitForm = form.handleSubmit(async (values) => {
-    try {
-      setSavedCustomer(await onSubmit(buildCustomerRequest(values)));
-    } catch (error) {
-      if (!showFieldErrors(form, error)) form.setError('root', { message: describeError(error) });
-    }
-  });
+  const { submitForm, submitError } = useFormSubmit(form, (values) =>
+    onSubmit(buildCustomerRequest(values)).then(setSavedCustomer),
+  );
 
   return (
     <Screen
@@ -67,10 +62,7 @@ export function CustomerForm({
       title={title}
       leading={<BackButton isClose />}
       footer={
-        <>
-          {errors.root?.message !== undefined && <Notice tone="danger" title={errors.root.message} />}
-          <WriteButton label={submitLabel} isLoading={isSubmitting} onPress={submitForm} />
-        </>
+        <SaveFooter label={submitLabel} error={submitError} isLoading={isSubmitting} onPress={submitForm} />
       }
     >
       <ScrollContent>

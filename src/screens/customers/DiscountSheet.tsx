@@ -2,17 +2,17 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { object } from 'yup';
+import { ErrorNotice } from '../../components/ErrorNotice';
 import { buildPercentSchema } from '../../components/forms/fieldSchemas';
-import { FormTextField } from '../../components/forms/FormFields';
+import { FormNumberField } from '../../components/forms/FormNumberField';
+import { serializeNumberInput } from '../../components/forms/numberFields';
 import { Hint } from '../../components/Hint';
 import { ButtonRow } from '../../components/layout/ButtonRow';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/overlays/Sheet';
 import { showToast } from '../../components/overlays/toast';
 import { useErrorToast } from '../../components/overlays/useErrorToast';
-import { Text } from '../../components/Text';
 import { WriteButton } from '../../components/WriteButton';
-import { serializeDecimal } from '../../domain/money';
 import { parsePercentInput } from '../../domain/numberInput';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useLocale } from '../../locales/LocaleProvider';
@@ -31,7 +31,7 @@ interface DiscountSheetProps {
 }
 
 export function DiscountSheet({ target, name, savedPercent, onClose }: DiscountSheetProps): ReactElement {
-  const { getText, describeError, formatDecimalInput } = useLocale();
+  const { getText, formatDecimalInput } = useLocale();
   const isOnline = useIsOnline();
   const showError = useErrorToast();
   const mutation = useDiscountMutation(target);
@@ -41,8 +41,7 @@ export function DiscountSheet({ target, name, savedPercent, onClose }: DiscountS
   });
 
   const saveDiscount = handleSubmit(({ percent }) => {
-    const { value: basisPoints } = parsePercentInput(percent);
-    if (basisPoints !== undefined) mutation.mutate(serializeDecimal(basisPoints), { onSuccess: onClose });
+    mutation.mutate(serializeNumberInput(parsePercentInput(percent)), { onSuccess: onClose });
   });
 
   /** The sheet stays open until the store answers, so that a failure is seen. */
@@ -81,18 +80,17 @@ export function DiscountSheet({ target, name, savedPercent, onClose }: DiscountS
         </ButtonRow>
       }
     >
-      <FormTextField
+      <FormNumberField
         control={control}
         name="percent"
         label={getText('customers.discounts.percent')}
-        keyboardType="decimal-pad"
+        unit="%"
         autoFocus
         selectTextOnFocus
         onSubmitEditing={() => saveDiscount()}
-        trailing={<Text color="secondaryText">%</Text>}
       />
       <Hint text={getText(`customers.discounts.${target.kind}.rule`)} />
-      {mutation.error && <Notice tone="danger" title={describeError(mutation.error)} />}
+      <ErrorNotice error={mutation.error} />
       {!mutation.error && !isOnline && (
         <Notice tone="warning" icon="wifi-off" title={getText('common.noConnection')} />
       )}

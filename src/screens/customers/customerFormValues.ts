@@ -1,7 +1,7 @@
 import { mixed, number, object, type ObjectSchema } from 'yup';
 import { buildNameSchema, buildTextSchema } from '../../components/forms/fieldSchemas';
 import { countCodePoints, MAX_NOTE_LENGTH } from '../../domain/limits';
-import type { Customer, CustomerPatch, NewCustomer, PaymentMethod, Zone } from '../../services/api/schema';
+import type { Customer, NewCustomer, PaymentMethod, Zone } from '../../services/api/schema';
 
 type TextFieldName = 'company' | 'name' | 'phone' | 'email' | 'address' | 'taxId' | 'customerCode';
 export type CustomerFormValues = Record<TextFieldName, string> &
@@ -53,11 +53,4 @@ export function buildCustomerRequest(values: CustomerFormValues): NewCustomer {
     taxId: values.taxId.trim() || null,
     customerCode: values.customerCode.trim() || null,
   };
-}
-
-/** Keeps the fields that differ from `initialCustomer`, so that a colleague's change to another one survives. */
-export function buildCustomerPatch(initialCustomer: Customer, request: NewCustomer): CustomerPatch {
-  return Object.fromEntries(
-    Object.entries(request).filter(([field, value]) => value !== initialCustomer[field as keyof NewCustomer]),
-  );
 }

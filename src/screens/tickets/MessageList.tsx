@@ -4,7 +4,7 @@ import { Column, Row } from '../../components/layout/Stack';
 import { useRefreshControl } from '../../components/lists/useRefreshControl';
 import { Text } from '../../components/Text';
 import { useLocale } from '../../locales/LocaleProvider';
-import type { TicketMessage } from '../../services/api/schema';
+import type { Ticket, TicketMessage } from '../../services/api/schema';
 import { PAGE_PADDING, radii } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
 import { useAuthorName } from './useAuthorName';
@@ -22,7 +22,7 @@ function DayDivider({ label }: { label: string }): ReactElement {
   );
 }
 
-function MessageBubble({ message }: { message: TicketMessage }): ReactElement {
+function MessageBubble({ message, subject }: { message: TicketMessage; subject?: string }): ReactElement {
   const styles = useStyles();
   const { formatTime } = useLocale();
   const authorName = useAuthorName(message);
@@ -30,6 +30,7 @@ function MessageBubble({ message }: { message: TicketMessage }): ReactElement {
   return (
     <Column gap={4} style={isFromStaff ? styles.staffMessage : styles.customerMessage}>
       <View style={[styles.bubble, isFromStaff ? styles.staffBubble : styles.customerBubble]}>
+        {subject !== undefined && <Text weight="bold">{subject}</Text>}
         <Text selectable>{message.body}</Text>
       </View>
       <Text
@@ -42,13 +43,12 @@ function MessageBubble({ message }: { message: TicketMessage }): ReactElement {
 }
 
 interface MessageListProps {
-  /** Oldest first. */
-  messages: TicketMessage[];
+  ticket: Ticket;
   onRefresh: () => Promise<unknown>;
 }
 
 /** Scrolls to the latest message when it opens, when one arrives and when the keyboard resizes it. */
-export function MessageList({ messages, onRefresh }: MessageListProps): ReactElement {
+export function MessageList({ ticket: { subject, messages }, onRefresh }: MessageListProps): ReactElement {
   const styles = useStyles();
   const { formatDay } = useLocale();
   const scrollViewRef = useRef<ScrollView>(null);
@@ -67,7 +67,7 @@ export function MessageList({ messages, onRefresh }: MessageListProps): ReactEle
       {messages.map((message, index) => (
         <Fragment key={message.id}>
           {days[index] !== days[index - 1] && <DayDivider label={formatDay(message.sentAt)} />}
-          <MessageBubble message={message} />
+          <MessageBubble message={message} subject={index === 0 ? subject : undefined} />
         </Fragment>
       ))}
     </ScrollView>
@@ -75,7 +75,7 @@ export function MessageList({ messages, onRefresh }: MessageListProps): ReactEle
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  content: { gap: 10, paddingHorizontal: PAGE_PADDING, paddingVertical: 12 },
+  content: { gap: 10, paddingHorizontal: PAGE_PADDING, paddingTop: 4, paddingBottom: 12 },
   dividerLine: { flex: 1, height: 1, backgroundColor: colors.divider },
   customerMessage: { alignItems: 'flex-start' },
   staffMessage: { alignItems: 'flex-end' },

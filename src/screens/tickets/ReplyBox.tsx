@@ -1,10 +1,10 @@
 import { type ReactElement, useRef, useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
+import { ErrorNotice } from '../../components/ErrorNotice';
 import { TextField } from '../../components/forms/TextField';
 import { useUnsavedChangesGuard } from '../../components/forms/useUnsavedChangesGuard';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/layout/Stack';
-import { Notice } from '../../components/Notice';
 import { countCodePoints, MAX_NOTE_LENGTH } from '../../domain/limits';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useLocale } from '../../locales/LocaleProvider';
@@ -17,7 +17,7 @@ import { createThemedStyles, useAppTheme } from '../../theme/theme';
 export function ReplyBox({ ticket }: { ticket: Ticket }): ReactElement {
   const styles = useStyles();
   const { colors } = useAppTheme();
-  const { getText, describeError } = useLocale();
+  const { getText } = useLocale();
   const { crypto } = useServices();
   const isOnline = useIsOnline();
   const mutation = useTicketReplyMutation(ticket.id);
@@ -43,7 +43,7 @@ export function ReplyBox({ ticket }: { ticket: Ticket }): ReactElement {
 
   return (
     <>
-      {mutation.error && body !== '' && <Notice tone="danger" title={describeError(mutation.error)} />}
+      {body !== '' && <ErrorNotice error={mutation.error} />}
       <Row style={styles.row}>
         <TextField
           multiline

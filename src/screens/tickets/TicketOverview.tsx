@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Avatar } from '../../components/Avatar';
-import { RowGroup } from '../../components/layout/Card';
+import { Card } from '../../components/layout/Card';
 import { ListRow } from '../../components/lists/ListRow';
 import { useErrorToast } from '../../components/overlays/useErrorToast';
 import { SegmentedControl } from '../../components/SegmentedControl';
@@ -22,27 +22,25 @@ export function TicketOverview({ ticket }: { ticket: Ticket }): ReactElement {
   const mutation = useTicketStatusMutation(ticket.id);
 
   return (
-    <RowGroup style={styles.card}>
-      <View>
-        <ListRow
-          title={ticket.customerCompany}
-          subtitle={ticket.customerName}
-          leading={<Avatar name={ticket.customerCompany} size={40} />}
-          onPress={() => navigation.navigate('CustomerDetail', { customerId: ticket.customerId })}
-        />
-        <SegmentedControl
-          options={TICKET_STATUSES.map((value) => ({ value, label: getText(`tickets.status.${value}`) }))}
-          value={mutation.isPending ? mutation.variables : ticket.status}
-          onChange={(status) => mutation.mutateAsync(status).catch(showError)}
-          isDisabled={!isOnline || mutation.isPending}
-          style={styles.statusPicker}
-        />
-      </View>
-    </RowGroup>
+    <Card style={styles.card}>
+      <ListRow
+        title={ticket.customerCompany}
+        subtitle={ticket.customerName}
+        leading={<Avatar name={ticket.customerCompany} size={40} />}
+        onPress={() => navigation.navigate('CustomerDetail', { customerId: ticket.customerId })}
+      />
+      <SegmentedControl
+        options={TICKET_STATUSES.map((value) => ({ value, label: getText(`tickets.status.${value}`) }))}
+        value={mutation.isPending ? mutation.variables : ticket.status}
+        onChange={(status) => mutation.mutateAsync(status).catch(showError)}
+        isDisabled={!isOnline || mutation.isPending}
+        style={styles.statusPicker}
+      />
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { marginHorizontal: PAGE_PADDING },
+  card: { gap: 0, marginHorizontal: PAGE_PADDING, marginBottom: 8, padding: 0 },
   statusPicker: { marginHorizontal: 14, marginBottom: 12 },
 });

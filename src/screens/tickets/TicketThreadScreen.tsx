@@ -33,7 +33,7 @@ export function TicketThreadScreen({ route }: StackScreenProps<'TicketThread'>):
         {(ticket) => (
           <>
             {showsOverview && <TicketOverview ticket={ticket} />}
-            <MessageList messages={ticket.messages} onRefresh={query.refetch} />
+            <MessageList ticket={ticket} onRefresh={query.refetch} />
             {(!isOnline || query.isError) && <LastUpdated timestampMs={query.dataUpdatedAt} />}
           </>
         )}

@@ -8,8 +8,10 @@ import {
   runExternalEvent,
 } from '../../../test/app/actions';
 import { launchSignedIn, restartApp } from '../../../test/app/launch';
+import { launchWithStream, raiseStoreEvent } from '../../../test/app/notifications';
 import { waitUntilCached } from '../../../test/app/queryCache';
 import { buildTicket, buildTicketMessage } from '../../../test/builders';
+import { appendTicketMessage } from '../../demo/routes/tickets';
 
 const REPLY_LABEL = 'Reply to Yaiza Bethencourt';
 
@@ -98,6 +100,18 @@ describe('a ticket thread', () => {
 
     expect(screen.getByText('New jars are on their way.')).toBeOnTheScreen();
     expect(screen.getByRole('radio', { name: 'Closed' })).toBeChecked();
+  });
+
+  it("shows a customer's message as it arrives", async () => {
+    const { store } = await launchWithStream({ tickets: [buildTicket()] });
+    await openTicketList();
+    await pressButton(/^Broken jars/);
+    const message = { author: 'customer', authorName: 'Yaiza Bethencourt', body: 'Any news?' } as const;
+
+    appendTicketMessage(store.data, store.data.tickets[0], message);
+    await raiseStoreEvent(() => store.emitEvent({ type: 'changed', resource: 'tickets' }));
+
+    expect(await screen.findByText('Any news?')).toBeOnTheScreen();
   });
 
   it('disables the reply and the status offline', async () => {

@@ -8,6 +8,10 @@ export const DOCUMENT_STYLES = html`<style>
   @page {
     size: A4;
     margin: 40pt;
+    @bottom-right {
+      content: counter(page) ' / ' counter(pages);
+      font: 8pt sans-serif;
+    }
   }
   body {
     margin: 0;
