@@ -27,7 +27,7 @@ const config: ExpoConfig = {
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND_COLOR },
     allowBackup: false,
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW', 'android.permission.READ_MEDIA_IMAGES'],
   },
   plugins: [
     ['expo-build-properties', { android: { usesCleartextTraffic: false } }],

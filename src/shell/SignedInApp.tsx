@@ -1,6 +1,5 @@
 import { type ReactElement, useEffect } from 'react';
-import { Portal } from 'react-native-paper';
-import { ConfirmationProvider } from '../components/overlays/ConfirmationProvider';
+import { OverlayHost } from '../components/overlays/OverlayHost';
 import { ToastHost } from '../components/overlays/toast';
 import { useIsForeground } from '../hooks/useIsForeground';
 import { useIsOnline } from '../hooks/useIsOnline';
@@ -28,13 +27,11 @@ function SessionEffects(): null {
 export function SignedInApp(): ReactElement {
   return (
     <AlertsProvider>
-      <Portal.Host>
-        <ConfirmationProvider>
-          <DemoFrame>
-            <RootNavigator />
-          </DemoFrame>
-        </ConfirmationProvider>
-      </Portal.Host>
+      <OverlayHost>
+        <DemoFrame>
+          <RootNavigator />
+        </DemoFrame>
+      </OverlayHost>
       <ToastHost />
       <SessionEffects />
     </AlertsProvider>

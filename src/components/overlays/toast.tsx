@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+import { useIsInteractive } from '../../hooks/useIsInteractive';
 import { radii } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
 import { Icon, type IconName } from '../Icon';
@@ -28,7 +29,6 @@ export function showToast(content: ToastContent): void {
     props: content,
     visibilityTime: content.action ? VISIBLE_WITH_ACTION_MS : VISIBLE_MS,
   });
-  AccessibilityInfo.announceForAccessibility([content.title, content.message].filter(Boolean).join('. '));
 }
 
 export function hideToast(): void {
@@ -41,6 +41,13 @@ function ToastCard({ title, message, icon = 'check', isError, action }: ToastCon
     hideToast();
     action?.onPress();
   };
+
+  // A screen reader must not speak store data over the lock.
+  const isInteractive = useIsInteractive();
+  useEffect(() => {
+    if (isInteractive)
+      AccessibilityInfo.announceForAccessibility([title, message].filter(Boolean).join('. '));
+  }, [isInteractive, message, title]);
 
   return (
     <Row gap={12} style={styles.card}>

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { BackHandler, DeviceEventEmitter, Keyboard } from 'react-native';
+import { AccessibilityInfo, BackHandler, DeviceEventEmitter, Keyboard } from 'react-native';
 import { getButton, pressButton, runExternalEvent } from '../../../test/app/actions';
 import { backgroundAppFor, setAppState } from '../../../test/app/appState';
 import { storeCredentials } from '../../../test/app/credentials';
@@ -7,6 +7,7 @@ import { createTestEnvironment } from '../../../test/app/environment';
 import { relaunchApp, renderApp } from '../../../test/app/launch';
 import { enterPin, unlockApp } from '../../../test/app/login';
 import { openSettings } from '../../../test/app/settings';
+import { showToast } from '../../components/overlays/toast';
 
 const MINUTE_MS = 60_000;
 
@@ -26,6 +27,15 @@ describe('the lock at launch', () => {
   it('hides the store from screen readers', () => {
     expect(screen.getByText('Enter your PIN')).toBeOnTheScreen();
     expect(screen.queryByText(/Marta|Almacenes Soler/)).toBeNull();
+  });
+
+  it('announces a toast only after the PIN', async () => {
+    await runExternalEvent(() => showToast({ title: 'Draft for Casa Quintela' }));
+    expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalledWith('Draft for Casa Quintela');
+
+    await unlockApp();
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Draft for Casa Quintela');
   });
 
   it('opens with the PIN, after a digit is corrected', async () => {
