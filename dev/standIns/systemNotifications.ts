@@ -12,7 +12,7 @@ export interface FakeSystemNotifications extends SystemNotifications {
   promptResult: NotificationAccess['permission'];
   /** Null for a build without push keys. */
   deviceToken: DeviceToken | null;
-  isBackgroundTaskEnabled: boolean;
+  isBackgroundTaskRegistered: boolean;
   /** The system's notification list. */
   deliveredMessages: SystemMessage[];
   /** Delivers a push while the app is in the foreground. */
@@ -30,7 +30,7 @@ export function createFakeSystemNotifications(): FakeSystemNotifications {
     access: { permission: 'granted', mutedChannels: [], canRunInBackground: true },
     promptResult: 'granted',
     deviceToken: { token: 'device-token', platform: 'android' },
-    isBackgroundTaskEnabled: false,
+    isBackgroundTaskRegistered: false,
     deliveredMessages: [],
 
     getAccess: async () => ({ ...system.access }),
@@ -42,8 +42,8 @@ export function createFakeSystemNotifications(): FakeSystemNotifications {
       if (!system.deviceToken) throw new Error('deviceToken is null');
       return system.deviceToken;
     },
-    async setBackgroundTaskEnabled(isEnabled) {
-      system.isBackgroundTaskEnabled = isEnabled;
+    async registerBackgroundTask() {
+      system.isBackgroundTaskRegistered = true;
     },
     async presentNotification(notification) {
       system.deliveredMessages.push(notification);

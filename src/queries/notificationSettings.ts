@@ -4,6 +4,7 @@ import {
   fetchDeliveryStatus,
   fetchNotificationPreferences,
   sendTestNotification,
+  unregisterDevice,
   updateNotificationPreferences,
 } from '../services/api/notifications';
 import type { DeliveryStatus, NotificationPreferences } from '../services/api/schema';
@@ -42,12 +43,13 @@ export function useDeliveryStatusQuery(): UseQueryResult<DeliveryStatus> {
   return useQuery({ queryKey: settingKeys.delivery, queryFn: () => fetchDeliveryStatus(client) });
 }
 
-export function useRegisterDeviceMutation(): UseMutationResult<void, Error, void> {
-  const { queryClient } = useSession();
+export function useDeviceMutation(): UseMutationResult<void, Error, 'register' | 'unregister'> {
+  const { client, queryClient } = useSession();
   const { system } = useServices().push;
   const gateway = usePushGateway();
   return useMutation({
-    mutationFn: async () => gateway.register(await system.getDeviceToken()),
+    mutationFn: async (action) =>
+      action === 'register' ? gateway.register(await system.getDeviceToken()) : unregisterDevice(client),
     onSuccess: () => queryClient.invalidateQueries({ queryKey: settingKeys.delivery }),
   });
 }

@@ -75,10 +75,10 @@ export function SalesCard({ salesByDay, isFromToday }: SalesCardProps): ReactEle
               selectedText={`${selectedLabel} · ${formatMoney(selectedDay.cents)}`}
               onSelect={setSelectedIndex}
             />
-            <Row aria-hidden style={styles.dateAxis}>
-              {renderCaption(days[0]?.label)}
-              {renderCaption(days[Math.ceil(lastIndex / 2)]?.label)}
-              <Text variant="caption" weight="bold">
+            <Row aria-hidden gap={0}>
+              <View style={styles.firstDate}>{renderCaption(days[0]?.label)}</View>
+              <View style={styles.middleDate}>{renderCaption(days[7]?.label)}</View>
+              <Text variant="caption" weight="bold" align="right" style={styles.lastDate}>
                 {days[lastIndex]?.label}
               </Text>
             </Row>
@@ -95,5 +95,8 @@ const styles = StyleSheet.create({
   chart: { alignItems: 'stretch', paddingTop: 8 },
   // The margins center the two labels on the top and bottom grid lines.
   amountAxis: { justifyContent: 'space-between', marginTop: -8, marginBottom: 13 },
-  dateAxis: { justifyContent: 'space-between' },
+  // Each `flex` is a number of bars, which centers the middle date under the eighth of 14.
+  firstDate: { flex: 5 },
+  middleDate: { flex: 5, alignItems: 'center' },
+  lastDate: { flex: 4 },
 });

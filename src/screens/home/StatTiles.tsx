@@ -41,7 +41,7 @@ function StatTile({ label, icon, count, onPress }: StatTileProps): ReactElement 
           <Icon name={icon} size={18} color="text" />
         </View>
       </Row>
-      <Row gap={0}>
+      <Row gap={0} style={styles.labelRow}>
         <Fill>
           <Text variant="label">{label}</Text>
         </Fill>
@@ -100,7 +100,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   tile: {
     flexGrow: 1,
     flexBasis: '40%',
-    justifyContent: 'flex-start',
+    justifyContent: 'space-between',
     paddingLeft: 14,
     paddingRight: 10,
     paddingTop: 6,
@@ -108,6 +108,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.card,
     backgroundColor: colors.statTile,
   },
+  labelRow: { alignItems: 'flex-end' },
   tabletTile: { flexBasis: '20%' },
   iconFrame: { padding: 7, borderRadius: radii.pill, backgroundColor: colors.background },
 }));

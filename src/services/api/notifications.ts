@@ -60,3 +60,7 @@ export async function sendTestNotification(client: ApiClient): Promise<void> {
 export async function registerDevice(client: ApiClient, registration: DeviceRegistration): Promise<void> {
   await client.put('/devices', registration);
 }
+
+export async function unregisterDevice(client: ApiClient): Promise<void> {
+  await client.delete('/devices');
+}

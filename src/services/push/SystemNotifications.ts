@@ -37,7 +37,7 @@ export interface SystemNotifications {
   configureChannels: (names: Record<NotificationKind, string>) => Promise<void>;
   /** Rejects in a build without push keys, and in Expo Go. */
   getDeviceToken: () => Promise<DeviceToken>;
-  setBackgroundTaskEnabled: (isEnabled: boolean) => Promise<void>;
+  registerBackgroundTask: () => Promise<void>;
   presentNotification: (notification: LocalNotification) => Promise<void>;
   dismissNotifications: () => Promise<void>;
   /** Without a handler, a message that arrives in the foreground is hidden. */

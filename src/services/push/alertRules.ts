@@ -51,3 +51,8 @@ export function resolveDeliveryMode(
   if (delivery.relayConfigured && delivery.deviceRegistered) return 'push';
   return access.canRunInBackground ? 'backgroundCheck' : 'foregroundOnly';
 }
+
+/** Without the permission the relay accepts pushes that nobody sees, which cancels their emails. */
+export function shouldUnregisterDevice(access: NotificationAccess, delivery: DeliveryStatus): boolean {
+  return delivery.deviceRegistered && access.permission !== 'granted';
+}

@@ -96,6 +96,15 @@ it('posts when the store has a relay that does not know this device', async () =
   expect(getDeliveredTitles()).toEqual(['Alert 4']);
 });
 
+it('unregisters a device that has lost the permission, so that the email fallback applies', async () => {
+  await device.getGateway().register({ token: 'device-token', platform: 'android' });
+  device.system.access.permission = 'denied';
+
+  await device.runBackgroundTask();
+
+  expect(device.store.data.authSessions[0].device).toBeUndefined();
+});
+
 describe('leaves the backlog untouched', () => {
   async function expectUntouchedBacklog(options = {}) {
     addNotifications([4]);

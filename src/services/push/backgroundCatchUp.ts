@@ -1,4 +1,4 @@
-import { acknowledgeNotifications, fetchDeliveryStatus } from '../api/notifications';
+import { acknowledgeNotifications, fetchDeliveryStatus, unregisterDevice } from '../api/notifications';
 import type { NotificationKind, PushPayload } from '../api/schema';
 import type { AlertLog } from './alertLog';
 import {
@@ -6,6 +6,7 @@ import {
   isAlertDue,
   NOTIFICATION_KINDS,
   resolveDeliveryMode,
+  shouldUnregisterDevice,
   wasAlertShown,
 } from './alertRules';
 import { fetchBacklog } from './fetchBacklog';
@@ -38,6 +39,7 @@ export async function catchUpInBackground(
 ): Promise<void> {
   const { client, connection } = context;
   const [access, delivery] = await Promise.all([system.getAccess(), fetchDeliveryStatus(client)]);
+  if (shouldUnregisterDevice(access, delivery)) await unregisterDevice(client);
   // The cursor stays, so the alerts are left to the relay, the email fallback and the next launch.
   if (resolveDeliveryMode(access, delivery) !== 'backgroundCheck') return;
 

@@ -21,9 +21,7 @@ export async function canRunBackgroundTask(): Promise<boolean> {
   return (await BackgroundTask.getStatusAsync()) === BackgroundTask.BackgroundTaskStatus.Available;
 }
 
-export async function setBackgroundTaskEnabled(isEnabled: boolean): Promise<void> {
+export async function registerBackgroundTask(): Promise<void> {
   if (!(await canRunBackgroundTask())) return;
-  if (isEnabled)
-    await BackgroundTask.registerTaskAsync(TASK_NAME, { minimumInterval: MINIMUM_INTERVAL_MINUTES });
-  else await BackgroundTask.unregisterTaskAsync(TASK_NAME);
+  await BackgroundTask.registerTaskAsync(TASK_NAME, { minimumInterval: MINIMUM_INTERVAL_MINUTES });
 }

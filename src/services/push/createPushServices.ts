@@ -22,11 +22,7 @@ export function createPushServices({ storage, system, createSocket }: PushDepend
     catchUpInBackground: async (context) =>
       catchUpInBackground(context, system, await openLog(context.connection.id)),
     async clearNotifications() {
-      await Promise.allSettled([
-        deleteLog(),
-        system.dismissNotifications(),
-        system.setBackgroundTaskEnabled(false),
-      ]);
+      await Promise.allSettled([deleteLog(), system.dismissNotifications()]);
     },
   };
 }

@@ -4,7 +4,7 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import type { NotificationKind } from '../api/schema';
 import { NOTIFICATION_KINDS } from './alertRules';
-import { canRunBackgroundTask, setBackgroundTaskEnabled } from './backgroundTask';
+import { canRunBackgroundTask, registerBackgroundTask } from './backgroundTask';
 import type { NotificationAccess, SystemNotifications } from './SystemNotifications';
 
 const IS_ANDROID = Platform.OS === 'android';
@@ -24,7 +24,7 @@ async function getMutedChannels(): Promise<NotificationKind[]> {
 }
 
 export const deviceNotifications: SystemNotifications = {
-  setBackgroundTaskEnabled,
+  registerBackgroundTask,
   dismissNotifications: () => Notifications.dismissAllNotificationsAsync(),
 
   async getAccess() {

@@ -4,12 +4,17 @@ import { readLanguage } from '../../locales/languagePreference';
 import { createApiClient } from '../../services/api/client';
 import type { AppServices } from '../../services/AppServices';
 import { readCredentials } from '../../session/credentials';
+import { createRevocationList } from '../../session/revocations';
 import { summarizeAlerts } from './summarizeAlerts';
 
 /** The body of the background task. No session may be open, so it starts from the stored credentials. */
 export async function runBackgroundCatchUp(services: AppServices): Promise<void> {
   const credentials = await readCredentials(services);
-  if (!credentials) return;
+  if (!credentials) {
+    // After an offline sign-out the store keeps pushing to this device until the token is revoked.
+    await createRevocationList(services).revokeEndedSignIns(() => undefined);
+    return;
+  }
 
   const { connection, token } = credentials;
   const { language, getText } = createLocale(await readLanguage(services));

@@ -5,8 +5,9 @@ import { useLocale } from '../../locales/LocaleProvider';
 import {
   useDeliveryStatusQuery,
   useNotificationAccessQuery,
-  useRegisterDeviceMutation,
+  useDeviceMutation,
 } from '../../queries/notificationSettings';
+import { shouldUnregisterDevice } from '../../services/push/alertRules';
 import { useServices } from '../../services/ServicesContext';
 
 /** Prepares delivery to the closed app: the channels, the background task and the device token. */
@@ -17,13 +18,13 @@ export function useDeliverySetup(): void {
   const isOnline = useIsOnline();
   const { data: access, refetch: refetchAccess } = useNotificationAccessQuery();
   const { data: delivery } = useDeliveryStatusQuery();
-  const { mutate: registerDevice } = useRegisterDeviceMutation();
-  // Without the permission the relay would accept pushes that nobody sees, and cancel their emails.
+  const { mutate: updateDevice } = useDeviceMutation();
+  const shouldUnregister = access && delivery && shouldUnregisterDevice(access, delivery);
   const canUseRelay = access?.permission === 'granted' && delivery?.relayConfigured === true;
 
   useEffect(() => {
     void Promise.allSettled([
-      system.setBackgroundTaskEnabled(true),
+      system.registerBackgroundTask(),
       system.configureChannels({
         orders: getText('navigation.orders'),
         customers: getText('navigation.customers'),
@@ -39,6 +40,8 @@ export function useDeliverySetup(): void {
 
   // It repeats on each return, since the system can replace the token. The registration includes `language`.
   useEffect(() => {
-    if (canUseRelay && isForeground && isOnline) registerDevice();
-  }, [canUseRelay, isForeground, isOnline, language, registerDevice]);
+    if (!isForeground || !isOnline) return;
+    if (canUseRelay) updateDevice('register');
+    if (shouldUnregister) updateDevice('unregister');
+  }, [canUseRelay, isForeground, isOnline, language, shouldUnregister, updateDevice]);
 }
