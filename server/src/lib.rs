@@ -1,6 +1,7 @@
 //! The store server behind the Granel app: an HTTP API over one SQLite database.
 
 pub mod auth;
+pub mod backup;
 pub mod banners;
 pub mod barcode;
 pub mod brands;
@@ -26,6 +27,7 @@ pub mod orders;
 pub mod pricing;
 pub mod products;
 pub mod push_messages;
+pub mod rate_limit;
 pub mod rates;
 pub mod routes;
 pub mod server;

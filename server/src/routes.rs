@@ -20,6 +20,7 @@ pub fn configure_routes(access: Access, config: &mut ServiceConfig) {
             notifications::configure_public_routes(config);
             storefront::configure_public_routes(config);
         }
+        Access::Verification => auth::configure_verification_routes(config),
         Access::SignOut => auth::configure_sign_out_routes(config),
         Access::Customer => {
             auth::configure_customer_routes(config);

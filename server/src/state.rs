@@ -3,8 +3,10 @@ use std::sync::Arc;
 use crate::auth::tokens::TokenSigner;
 use crate::config::Config;
 use crate::database::Database;
+use crate::error::{ApiError, ApiResult};
 use crate::mail::Mailer;
 use crate::notifications::{Outbox, StreamHub};
+use crate::rate_limit::{RateLimiter, SELF_SERVICE_LIMIT, SIGN_IN_LIMIT};
 use crate::time::Clock;
 
 /// What handlers and background tasks share.
@@ -17,6 +19,8 @@ pub struct AppState {
     pub mailer: Option<Mailer>,
     pub outbox: Outbox,
     pub stream_hub: StreamHub,
+    pub sign_in_limiter: RateLimiter,
+    pub self_service_limiter: RateLimiter,
 }
 
 impl AppState {
@@ -36,9 +40,19 @@ impl AppState {
                 clock.clone(),
                 timings.heartbeat_interval,
             ),
+            sign_in_limiter: RateLimiter::new(SIGN_IN_LIMIT, clock.clone()),
+            self_service_limiter: RateLimiter::new(SELF_SERVICE_LIMIT, clock.clone()),
             config,
             clock,
             database,
+        })
+    }
+
+    /// Answers 503 `mail_unavailable` without `GRANEL_SMTP_URL`.
+    pub fn require_mailer(&self) -> ApiResult<&Mailer> {
+        self.mailer.as_ref().ok_or_else(|| {
+            tracing::error!("cannot send email: GRANEL_SMTP_URL is not set");
+            ApiError::MailUnavailable
         })
     }
 }

@@ -17,6 +17,8 @@ use crate::users::models::Role;
 #[derive(Clone, Copy, Debug, PartialEq, Eq)]
 pub enum Access {
     Public,
+    /// The token of a sign-in that awaits its emailed code.
+    Verification,
     /// A staff token, or the revocation token issued with it.
     SignOut,
     Customer,
@@ -27,8 +29,9 @@ pub enum Access {
 
 impl Access {
     /// In matching order: `Admin` precedes `Staff`, so `/orders/export` wins over `/orders/{id}`.
-    pub const ALL: [Self; 6] = [
+    pub const ALL: [Self; 7] = [
         Self::Public,
+        Self::Verification,
         Self::SignOut,
         Self::Customer,
         Self::StaffOrCustomer,
@@ -40,6 +43,7 @@ impl Access {
     pub fn security_schemes(self) -> &'static [&'static str] {
         match self {
             Self::Public => &[],
+            Self::Verification => &["verificationToken"],
             Self::SignOut => &["staffToken", "revocationToken"],
             Self::Customer => &["customerToken"],
             Self::StaffOrCustomer => &["staffToken", "customerToken"],
@@ -51,13 +55,15 @@ impl Access {
     pub(super) fn accepts_purpose(self, purpose: TokenPurpose) -> bool {
         match purpose {
             TokenPurpose::Access => true,
+            TokenPurpose::Verification => self == Self::Verification,
             TokenPurpose::Revocation => self == Self::SignOut,
         }
     }
 
-    pub(super) fn accepts_account(self, account: &Account) -> bool {
+    pub(super) fn accepts_account(self, account: &Account, purpose: TokenPurpose) -> bool {
         match self {
             Self::Public | Self::StaffOrCustomer => true,
+            Self::Verification => purpose == TokenPurpose::Verification,
             Self::Customer => matches!(account, Account::Customer(_)),
             Self::SignOut | Self::Staff => matches!(account, Account::Staff(_)),
             Self::Admin => matches!(account, Account::Staff(user) if user.role == Role::Admin),

@@ -100,6 +100,7 @@ pub struct ActiveCustomer(pub CustomerUser);
 #[derive(PartialEq, sqlx::FromRow)]
 pub struct StaffCredentials {
     pub id: i64,
+    pub email: String,
     pub role: Role,
     pub password_hash: String,
     pub two_factor_enabled: bool,
@@ -108,6 +109,7 @@ pub struct StaffCredentials {
 #[derive(PartialEq, sqlx::FromRow)]
 pub struct CustomerCredentials {
     pub id: i64,
+    pub email: String,
     pub password_hash: Option<String>,
 }
 
@@ -119,9 +121,16 @@ pub struct LoginRequest {
     pub application_password: String,
 }
 
+#[derive(Deserialize, ToSchema)]
+pub struct VerificationRequest {
+    /// The six digits of the email.
+    pub code: String,
+}
+
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct LoginResponse {
+    /// With `twoFactorRequired`, valid only for `POST /auth/verify`.
     pub token: String,
     pub role: Role,
     pub two_factor_required: bool,

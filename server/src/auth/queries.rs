@@ -15,7 +15,7 @@ pub async fn find_staff_credentials(
     username: &str,
 ) -> ApiResult<Option<StaffCredentials>> {
     let query = sqlx::query_as(
-        "SELECT id, role, password_hash, two_factor_enabled FROM users
+        "SELECT id, email, role, password_hash, two_factor_enabled FROM users
          WHERE username_key = ? AND NOT disabled",
     );
     Ok(query
@@ -28,7 +28,8 @@ pub async fn find_customer_credentials(
     executor: impl SqliteExecutor<'_>,
     email: &str,
 ) -> ApiResult<Option<CustomerCredentials>> {
-    let query = sqlx::query_as("SELECT id, password_hash FROM customers WHERE email_key = ?");
+    let query =
+        sqlx::query_as("SELECT id, email, password_hash FROM customers WHERE email_key = ?");
     Ok(query
         .bind(build_unique_key(email))
         .fetch_optional(executor)
@@ -95,6 +96,19 @@ pub async fn update_last_used_at(
 pub async fn delete_session(transaction: &mut WriteTransaction, session_id: &str) -> ApiResult<()> {
     sqlx::query("DELETE FROM auth_sessions WHERE id = ?")
         .bind(session_id)
+        .execute(transaction.connection())
+        .await?;
+    Ok(())
+}
+
+/// Also deletes the account's devices, by cascade.
+pub async fn delete_account_sessions(
+    transaction: &mut WriteTransaction,
+    account_id: AccountId,
+) -> ApiResult<()> {
+    sqlx::query("DELETE FROM auth_sessions WHERE user_id = ? OR customer_id = ?")
+        .bind(account_id.user_id())
+        .bind(account_id.customer_id())
         .execute(transaction.connection())
         .await?;
     Ok(())

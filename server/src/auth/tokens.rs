@@ -4,7 +4,7 @@ use std::io::Write;
 use std::path::Path;
 
 use anyhow::{Context, Result, ensure};
-use jsonwebtoken::{Algorithm, DecodingKey, EncodingKey, Header, Validation};
+use jsonwebtoken::{Algorithm, DecodingKey, EncodingKey, Header, Validation, crypto};
 use serde::{Deserialize, Serialize};
 use tempfile::NamedTempFile;
 
@@ -15,6 +15,7 @@ const SIGNING_KEY_BYTES: usize = 64;
 #[serde(rename_all = "snake_case")]
 pub enum TokenPurpose {
     Access,
+    Verification,
     Revocation,
 }
 
@@ -66,6 +67,23 @@ impl TokenSigner {
     pub fn verify_token(&self, token: &str) -> Option<TokenClaims> {
         let token_data = jsonwebtoken::decode(token, &self.decoding_key, &self.validation).ok()?;
         Some(token_data.claims)
+    }
+
+    /// Returns the HMAC-SHA256 of `message` under the signing key, in base64url.
+    pub fn compute_hmac(&self, message: &str) -> Result<String> {
+        crypto::sign(message.as_bytes(), &self.encoding_key, Algorithm::HS256)
+            .context("cannot compute the HMAC")
+    }
+
+    /// Compares in constant time.
+    pub fn verify_hmac(&self, message: &str, hmac: &str) -> Result<bool> {
+        crypto::verify(
+            hmac,
+            message.as_bytes(),
+            &self.decoding_key,
+            Algorithm::HS256,
+        )
+        .context("cannot verify the HMAC")
     }
 }
 

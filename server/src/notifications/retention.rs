@@ -1,9 +1,11 @@
-//! The daily job that deletes old notifications, and expired auth sessions with their devices.
+//! The daily job that deletes old notifications, expired codes, and expired auth sessions with
+//! their devices.
 
 use chrono::TimeDelta;
 use sqlx::types::Json;
 use tokio_cron_scheduler::{Job, JobScheduler};
 
+use crate::auth::codes::queries::delete_expired_codes;
 use crate::auth::queries::delete_expired_sessions;
 use crate::database::{ChangedResource, Database};
 use crate::error::ApiResult;
@@ -34,6 +36,7 @@ pub async fn purge_expired_records(database: &Database) -> ApiResult<()> {
     while purge_notification_batch(database).await? > 0 {}
     let mut transaction = database.begin_write().await?;
     delete_expired_sessions(&mut transaction).await?;
+    delete_expired_codes(&mut transaction).await?;
     transaction.commit().await
 }
 

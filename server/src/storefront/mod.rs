@@ -13,7 +13,9 @@ use utoipa_actix_web::service_config::ServiceConfig;
 pub fn configure_public_routes(config: &mut ServiceConfig) {
     config
         .service(accounts::register_customer)
-        .service(accounts::sign_in_customer);
+        .service(accounts::sign_in_customer)
+        .service(accounts::request_password_reset)
+        .service(accounts::confirm_password_reset);
 }
 
 pub fn configure_customer_routes(config: &mut ServiceConfig) {

@@ -7,7 +7,9 @@ use crate::money::Money;
 use crate::orders::requests::{LineRequest, NewOrder};
 use crate::products::models::ProductStatus;
 use crate::products::requests::ProductFilter;
-use crate::validation::{FieldErrorCode, FieldErrors, Violation, validate_password};
+use crate::validation::{
+    FieldErrorCode, FieldErrors, Violation, validate_email, validate_password,
+};
 
 #[derive(Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -59,6 +61,29 @@ impl CustomerRegistration {
 pub struct CustomerLoginRequest {
     pub email: String,
     pub password: String,
+}
+
+#[derive(Deserialize, ToSchema)]
+pub struct PasswordResetRequest {
+    pub email: String,
+}
+
+#[derive(Deserialize, ToSchema)]
+pub struct PasswordResetConfirmation {
+    pub email: String,
+    /// The six digits of the latest email.
+    pub code: String,
+    /// The new password, from 8 to 200 characters.
+    pub password: String,
+}
+
+impl PasswordResetConfirmation {
+    pub fn validate_fields(&mut self) -> FieldErrors {
+        let mut errors = FieldErrors::default();
+        errors.check_field("email", validate_email(&mut self.email));
+        errors.check_field("password", validate_password(&self.password));
+        errors
+    }
 }
 
 #[derive(Deserialize, IntoParams)]

@@ -108,6 +108,15 @@ async fn limits_an_administrator_to_staff_and_admin_routes() {
     assert_route_access(&server.admin, &["staffToken", "adminToken"], 403).await;
 }
 
+#[tokio::test]
+async fn limits_a_sign_in_that_awaits_its_code_to_verification() {
+    let (server, _smtp) = spawn_server_with_mail().await;
+    let password = server.create_two_factor_user("marta").await;
+    let client = server.anonymous.sign_in("marta", &password).await;
+
+    assert_route_access(&client, &["verificationToken"], 401).await;
+}
+
 #[test]
 fn accepts_no_staff_token_on_storefront_routes() {
     for route in list_routes() {

@@ -8,6 +8,7 @@ pub struct ApiClient {
     http_client: reqwest::Client,
     pub base_url: String,
     pub token: Option<String>,
+    headers: HeaderMap,
 }
 
 impl ApiClient {
@@ -18,6 +19,7 @@ impl ApiClient {
             http_client: builder.build().unwrap(),
             base_url,
             token: None,
+            headers: HeaderMap::new(),
         }
     }
 
@@ -28,11 +30,19 @@ impl ApiClient {
         }
     }
 
+    /// Returns a client that sends this header with each request.
+    pub fn with_header(&self, name: &'static str, value: &str) -> Self {
+        let mut client = self.clone();
+        client.headers.insert(name, value.parse().unwrap());
+        client
+    }
+
     /// For a request with its own headers or body. Pass the result to [`send_request`].
     pub fn build_request(&self, method: Method, path: &str) -> RequestBuilder {
         let request = self
             .http_client
-            .request(method, format!("{}{path}", self.base_url));
+            .request(method, format!("{}{path}", self.base_url))
+            .headers(self.headers.clone());
         match &self.token {
             Some(token) => request.bearer_auth(token),
             None => request,
@@ -148,4 +158,11 @@ impl Reply {
 pub fn collect_field(array: &Value, field: &str) -> Vec<Value> {
     let items = array.as_array().unwrap();
     items.iter().map(|item| item[field].clone()).collect()
+}
+
+pub fn count_replies(replies: &[Reply], status: u16) -> usize {
+    replies
+        .iter()
+        .filter(|reply| reply.status == status)
+        .count()
 }

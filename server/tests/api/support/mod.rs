@@ -10,6 +10,7 @@ mod server;
 mod shop;
 mod smtp;
 mod stream;
+mod two_factor;
 mod waiting;
 
 pub use client::*;
@@ -22,4 +23,5 @@ pub use server::*;
 pub use shop::*;
 pub use smtp::*;
 pub use stream::*;
+pub use two_factor::*;
 pub use waiting::*;

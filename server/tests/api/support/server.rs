@@ -17,7 +17,7 @@ use sqlx::AssertSqlSafe;
 use tempfile::TempDir;
 use tokio::sync::oneshot;
 
-use super::{ApiClient, TestClock, wait_until};
+use super::{ApiClient, SmtpStandIn, TestClock, spawn_smtp_server, wait_until};
 
 pub const DELIVERY_POLL_INTERVAL: Duration = Duration::from_millis(20);
 
@@ -34,6 +34,13 @@ pub struct TestServer {
 
 pub async fn spawn_test_server() -> TestServer {
     spawn_configured_server(|_| {}).await
+}
+
+pub async fn spawn_server_with_mail() -> (TestServer, SmtpStandIn) {
+    let smtp = spawn_smtp_server().await;
+    let server =
+        spawn_configured_server(|config| config.mail = Some(smtp.build_mail_config())).await;
+    (server, smtp)
 }
 
 pub async fn spawn_configured_server(configure: impl FnOnce(&mut Config)) -> TestServer {
@@ -102,11 +109,20 @@ impl TestServer {
 
     /// Creates a user whose email is `{username}@example.com`. Returns the application password.
     pub async fn create_user(&self, username: &str, role: Role) -> String {
+        self.insert_user(username, role, false).await
+    }
+
+    /// Like [`Self::create_user`], for an administrator with two-step verification.
+    pub async fn create_two_factor_user(&self, username: &str) -> String {
+        self.insert_user(username, Role::Admin, true).await
+    }
+
+    async fn insert_user(&self, username: &str, role: Role, two_factor: bool) -> String {
         let user = NewUser {
             username: username.to_owned(),
             email: format!("{username}@example.com"),
             role,
-            two_factor: false,
+            two_factor,
         };
         create_user(&self.state.database, user).await.unwrap()
     }

@@ -30,6 +30,21 @@ pub struct ReceivedEmail {
     pub body: String,
 }
 
+impl ReceivedEmail {
+    /// Returns the six-digit verification code in the body.
+    pub fn extract_code(&self) -> String {
+        let mut numbers = self
+            .body
+            .split(|character: char| !character.is_ascii_digit());
+        numbers.find(|digits| digits.len() == 6).unwrap().to_owned()
+    }
+}
+
+/// Returns a six-digit code that differs from `code`.
+pub fn build_incorrect_code(code: &str) -> &'static str {
+    if code == "000000" { "000001" } else { "000000" }
+}
+
 #[derive(Default)]
 struct SmtpState {
     behavior: SmtpBehavior,

@@ -1,0 +1,27 @@
+//! Keeps the files that a backup's database snapshot names from being removed before their copy.
+
+use std::fs::{self, File, TryLockError};
+use std::io;
+use std::path::Path;
+
+/// Removes a stored file at once or, while a backup holds the lock on its directory, on another
+/// thread when that backup ends.
+pub fn remove_file_after_backup(path: &Path) -> io::Result<()> {
+    let directory = File::open(path.parent().ok_or(io::ErrorKind::InvalidInput)?)?;
+    match directory.try_lock_shared() {
+        Ok(()) => fs::remove_file(path),
+        Err(TryLockError::WouldBlock) => {
+            let path = path.to_owned();
+            std::thread::Builder::new().spawn(move || {
+                if let Err(error) = directory
+                    .lock_shared()
+                    .and_then(|()| fs::remove_file(&path))
+                {
+                    tracing::warn!(?path, %error, "cannot remove the file");
+                }
+            })?;
+            Ok(())
+        }
+        Err(TryLockError::Error(error)) => Err(error),
+    }
+}
