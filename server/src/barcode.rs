@@ -1,5 +1,6 @@
 //! EAN validation and the 14-digit form (GTIN) in which barcodes are compared.
 
+use crate::text::is_digits;
 use crate::validation::{FieldErrorCode, Violation};
 
 const GTIN_LENGTH: usize = 14;
@@ -9,7 +10,7 @@ const GS1_SEPARATOR: char = '\u{1d}';
 /// Returns a typed EAN as it is stored: without spaces or hyphens, and a UPC-A as 13 digits.
 pub fn parse_ean(text: &str) -> Result<String, Violation> {
     let digits = remove_separators(text);
-    if !is_numeric(&digits) {
+    if !is_digits(&digits) {
         return Err(Violation::new(
             FieldErrorCode::Invalid,
             "must contain only digits",
@@ -37,7 +38,7 @@ pub fn pad_to_gtin(digits: &str) -> String {
 /// Returns the GTIN in a scanned code: a plain barcode, or GS1 application identifier 01.
 pub fn extract_gtin(scanned_code: &str) -> Option<String> {
     let code = remove_separators(scanned_code);
-    if is_numeric(&code) && (8..=GTIN_LENGTH).contains(&code.len()) {
+    if is_digits(&code) && (8..=GTIN_LENGTH).contains(&code.len()) {
         return Some(pad_to_gtin(&code));
     }
     let element = code
@@ -47,7 +48,7 @@ pub fn extract_gtin(scanned_code: &str) -> Option<String> {
         .strip_prefix("01")
         .or_else(|| element.strip_prefix("(01)"))?;
     data.get(..GTIN_LENGTH)
-        .filter(|gtin| is_numeric(gtin))
+        .filter(|gtin| is_digits(gtin))
         .map(str::to_owned)
 }
 
@@ -56,10 +57,6 @@ fn remove_separators(text: &str) -> String {
         |character: char| character.is_whitespace() || character == '-',
         "",
     )
-}
-
-fn is_numeric(text: &str) -> bool {
-    text.bytes().all(|byte| byte.is_ascii_digit())
 }
 
 fn has_valid_check_digit(digits: &str) -> bool {

@@ -2,12 +2,13 @@
 
 use std::fmt;
 use std::iter::Sum;
-use std::ops::{Mul, Sub};
+use std::ops::{Add, Mul, Sub};
 use std::str::FromStr;
 
 use serde::{Deserialize, Serialize, Serializer};
 use utoipa::ToSchema;
 
+use crate::text::is_digits;
 use crate::validation::{FieldErrorCode, Violation};
 
 const BASIS_POINTS_PER_UNIT: i64 = 10_000;
@@ -46,6 +47,14 @@ impl Money {
     /// Returns the price after `discount`, rounded half up to the cent.
     pub fn apply_discount(self, discount: Percent) -> Self {
         self.calculate_percentage(Percent(BASIS_POINTS_PER_UNIT - discount.0))
+    }
+}
+
+impl Add for Money {
+    type Output = Self;
+
+    fn add(self, other: Self) -> Self {
+        Self(self.0 + other.0)
     }
 }
 
@@ -139,7 +148,6 @@ impl_decimal_text!(Percent);
 
 fn parse_hundredths(text: &str) -> Result<i64, Violation> {
     let (whole, fraction) = text.split_once('.').unwrap_or((text, "00"));
-    let is_digits = |part: &str| !part.is_empty() && part.bytes().all(|byte| byte.is_ascii_digit());
     if !is_digits(whole) || !is_digits(fraction) || fraction.len() > 2 {
         return Err(Violation::new(
             FieldErrorCode::Invalid,

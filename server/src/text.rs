@@ -37,3 +37,8 @@ pub fn build_excerpt(text: &str, max_length: usize) -> String {
         None => text.to_owned(),
     }
 }
+
+/// True for one or more ASCII digits.
+pub fn is_digits(text: &str) -> bool {
+    !text.is_empty() && text.bytes().all(|byte| byte.is_ascii_digit())
+}

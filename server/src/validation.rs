@@ -38,6 +38,13 @@ pub enum FieldErrorCode {
     RoundedBySpreadsheet,
     InvalidEncoding,
     MissingColumn,
+    DuplicateColumn,
+    MultipleSheets,
+    ExtraCells,
+    UnclosedQuote,
+    ConvertedToDate,
+    FormulaError,
+    AmbiguousName,
 }
 
 #[derive(Clone, Debug, Serialize, ToSchema)]
@@ -51,6 +58,16 @@ pub struct FieldError {
     #[serde(skip_serializing_if = "Option::is_none")]
     #[schema(nullable = false)]
     pub row_number: Option<usize>,
+}
+
+impl FieldError {
+    /// Refuses an import for this one error.
+    pub fn into_import_error(self) -> ApiError {
+        ApiError::ImportFailed {
+            errors: vec![self],
+            error_count: 1,
+        }
+    }
 }
 
 /// A broken rule, not yet tied to a field. `message` continues the field's name: "must be …".
@@ -69,6 +86,17 @@ impl Violation {
         }
     }
 
+    pub fn blank() -> Self {
+        Self::new(FieldErrorCode::Required, "must not be blank")
+    }
+
+    pub fn missing_column() -> Self {
+        Self::new(
+            FieldErrorCode::MissingColumn,
+            "must have a column in the header",
+        )
+    }
+
     pub fn duplicate() -> Self {
         Self::new(FieldErrorCode::Duplicate, "is already in use")
     }
@@ -84,6 +112,17 @@ impl Violation {
             message: format!("{field} {}", self.message),
             row_number: None,
         }
+    }
+
+    pub fn into_row_error(self, row_number: usize, field: &str) -> FieldError {
+        FieldError {
+            row_number: Some(row_number),
+            ..self.into_field_error(field)
+        }
+    }
+
+    pub fn into_field_errors(self, field: &str) -> FieldErrors {
+        FieldErrors(vec![self.into_field_error(field)])
     }
 
     pub fn into_api_error(self, field: &str) -> ApiError {
@@ -108,10 +147,16 @@ impl FieldErrors {
     }
 
     pub fn into_result(self) -> ApiResult<()> {
+        self.into_result_with(())
+            .map_err(|errors| ApiError::ValidationFailed(errors.0))
+    }
+
+    /// Returns `value` if there is no error.
+    pub fn into_result_with<T>(self, value: T) -> Result<T, Self> {
         if self.0.is_empty() {
-            Ok(())
+            Ok(value)
         } else {
-            Err(ApiError::ValidationFailed(self.0))
+            Err(self)
         }
     }
 }
@@ -135,10 +180,7 @@ pub fn validate_text(text: &str, max_length: usize) -> Result<(), Violation> {
 pub fn validate_required_text(text: &mut String, max_length: usize) -> Result<(), Violation> {
     *text = text.trim().to_owned();
     if text.is_empty() {
-        return Err(Violation::new(
-            FieldErrorCode::Required,
-            "must not be blank",
-        ));
+        return Err(Violation::blank());
     }
     validate_text(text, max_length)
 }

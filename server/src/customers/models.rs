@@ -14,6 +14,15 @@ pub enum Zone {
     Canarias,
 }
 
+impl Zone {
+    pub const ALL: [Self; 4] = [
+        Self::Peninsula,
+        Self::CeutaMelilla,
+        Self::Baleares,
+        Self::Canarias,
+    ];
+}
+
 #[derive(
     Clone, Copy, Debug, Default, PartialEq, Eq, Serialize, Deserialize, ToSchema, sqlx::Type,
 )]
@@ -25,6 +34,15 @@ pub enum PaymentMethod {
     Transfer,
     Proforma,
     CashOnDelivery,
+}
+
+impl PaymentMethod {
+    pub const ALL: [Self; 4] = [
+        Self::Card,
+        Self::Transfer,
+        Self::Proforma,
+        Self::CashOnDelivery,
+    ];
 }
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Hash, Serialize, Deserialize, ToSchema, sqlx::Type)]

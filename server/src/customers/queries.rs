@@ -1,5 +1,6 @@
 use serde_json::{Value, json};
-use sqlx::SqliteExecutor;
+use sqlx::types::Json;
+use sqlx::{SqliteConnection, SqliteExecutor};
 
 use super::models::{Customer, CustomerStatus};
 use super::requests::{CustomerFilter, NewCustomer};
@@ -45,6 +46,26 @@ pub async fn list_customers(
     query.add_filter("status = ", filter.status);
     query.add_search(filter.search.as_deref())?;
     query.fetch_page(executor).await
+}
+
+/// Returns the customers with one of `codes` or `emails`, and the active ones that have no code
+/// and no email.
+pub async fn find_import_candidates(
+    connection: &mut SqliteConnection,
+    codes: impl Iterator<Item = &str>,
+    emails: impl Iterator<Item = &str>,
+) -> ApiResult<Vec<Customer>> {
+    let Json(ids): Json<Vec<i64>> = sqlx::query_scalar(
+        "SELECT json_group_array(id) FROM customers
+         WHERE customer_code_key IN (SELECT value FROM json_each(?))
+             OR email_key IN (SELECT value FROM json_each(?))
+             OR (customer_code_key IS NULL AND email_key IS NULL AND status = 'active')",
+    )
+    .bind(Value::from_iter(codes.map(build_unique_key)))
+    .bind(Value::from_iter(emails.map(build_unique_key)))
+    .fetch_one(&mut *connection)
+    .await?;
+    CUSTOMERS.find_records(connection, &ids).await
 }
 
 /// Adds to `errors` each unique index and foreign key that saving `customer` as `id` would violate.

@@ -1,6 +1,6 @@
 use serde_json::{Value, json};
-use sqlx::SqliteExecutor;
 use sqlx::types::Json;
+use sqlx::{SqliteConnection, SqliteExecutor};
 
 use super::models::Product;
 use super::requests::{NewProduct, ProductFilter};
@@ -58,6 +58,23 @@ pub async fn list_products(
             .push("))");
     }
     query.fetch_page(executor).await
+}
+
+pub async fn find_products_by_sku_or_ean(
+    connection: &mut SqliteConnection,
+    skus: impl Iterator<Item = &str>,
+    eans: impl Iterator<Item = &str>,
+) -> ApiResult<Vec<Product>> {
+    let Json(ids): Json<Vec<i64>> = sqlx::query_scalar(
+        "SELECT json_group_array(id) FROM products
+         WHERE sku_key IN (SELECT value FROM json_each(?))
+             OR gtin IN (SELECT value FROM json_each(?))",
+    )
+    .bind(Value::from_iter(skus.map(build_unique_key)))
+    .bind(Value::from_iter(eans.map(pad_to_gtin)))
+    .fetch_one(&mut *connection)
+    .await?;
+    PRODUCTS.find_records(connection, &ids).await
 }
 
 /// Adds to `errors` each unique index and foreign key that saving `product` as `id` would violate.
