@@ -2,7 +2,12 @@ import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { BrandFilter } from '../../../components/BrandFilter';
 import { Chip } from '../../../components/Chip';
 import { FilterChips } from '../../../components/FilterChips';
-import { groupByCategory, listUsedCategories } from '../../../domain/productSections';
+import {
+  filterProducts,
+  groupByCategory,
+  listUsedCategories,
+  type ProductListItem,
+} from '../../../domain/productSections';
 import { searchRecords } from '../../../domain/search';
 import { useLocale } from '../../../locales/LocaleProvider';
 import type { Customer } from '../../../services/api/schema';
@@ -14,7 +19,7 @@ import {
 import { selectDraft } from '../../../store/drafts/selectors';
 import { updateDraft } from '../../../store/drafts/slice';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import { ProductList, type ProductListItem } from './ProductList';
+import { ProductList } from './ProductList';
 import { ProductSearchBar } from './ProductSearchBar';
 
 /** The search field, the filters and the products. A search ignores the filters and reaches every brand. */
@@ -32,21 +37,18 @@ export function ProductBrowser({ draftId, customer }: { draftId: string; custome
   const [isBoughtBeforeOnly, setIsBoughtBeforeOnly] = useState(false);
   const query = useDeferredValue(searchText.trim());
 
-  const products = useMemo(() => {
-    const boughtIds = new Set(customer.recentProductIds);
-    return allProducts.filter(
-      (product) =>
-        (brandId === null || product.brandId === brandId) &&
-        (!isBoughtBeforeOnly || boughtIds.has(product.id)),
-    );
-  }, [allProducts, brandId, customer.recentProductIds, isBoughtBeforeOnly]);
+  const productIds = isBoughtBeforeOnly ? customer.recentProductIds : null;
+  const products = useMemo(
+    () => filterProducts(allProducts, { brandId, productIds }),
+    [allProducts, brandId, productIds],
+  );
 
   const categories = useMemo(() => listUsedCategories(products, categoryTree), [categoryTree, products]);
 
   const items = useMemo<readonly ProductListItem[]>(() => {
     if (query !== '') return searchRecords(allProducts, query);
     if (categoryId !== null) return products.filter((product) => product.categoryIds.includes(categoryId));
-    return groupByCategory(products, categoryTree).flatMap((section) => [section, ...section.products]);
+    return groupByCategory(products, categoryTree);
   }, [allProducts, categoryId, categoryTree, products, query]);
 
   function changeBrand(nextBrandId: number | null): void {

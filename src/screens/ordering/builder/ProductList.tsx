@@ -4,17 +4,13 @@ import { Fill, Row } from '../../../components/layout/Stack';
 import { StateMessage } from '../../../components/layout/StateMessage';
 import { VirtualList } from '../../../components/lists/VirtualList';
 import { Text } from '../../../components/Text';
-import type { ProductSection } from '../../../domain/productSections';
+import type { ProductListItem, ProductSection } from '../../../domain/productSections';
 import { useLocale } from '../../../locales/LocaleProvider';
-import type { Product } from '../../../services/api/schema';
 import { refreshSession } from '../../../session/refreshSession';
 import { useSession } from '../../../session/SessionProvider';
 import { PAGE_PADDING } from '../../../theme/metrics';
 import { createThemedStyles } from '../../../theme/theme';
 import { ProductRow } from './ProductRow';
-
-/** A section is listed as its heading, followed by its products. */
-export type ProductListItem = Product | ProductSection;
 
 interface ProductListProps {
   draftId: string;
