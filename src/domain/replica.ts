@@ -37,6 +37,23 @@ function findInsertionIndex(sortedRecords: readonly ReplicaRecord[], record: Rep
   return lowIndex;
 }
 
+/** Finds each change by binary search, and copies the runs between the changes without visiting their records. */
+function updateSortedRecords<T extends ReplicaRecord>(
+  sortedRecords: readonly T[],
+  removedRecords: readonly T[],
+  addedRecords: readonly T[],
+): T[] {
+  const runs: T[][] = [];
+  let startIndex = 0;
+  for (const record of [...removedRecords, ...addedRecords].sort(compareRecords)) {
+    const index = findInsertionIndex(sortedRecords, record);
+    const isRemoved = sortedRecords[index] === record;
+    runs.push(sortedRecords.slice(startIndex, index), isRemoved ? [] : [record]);
+    startIndex = isRemoved ? index + 1 : Math.max(startIndex, index);
+  }
+  return ([] as T[]).concat(...runs, sortedRecords.slice(startIndex));
+}
+
 export function createReplica<T extends ReplicaRecord>(
   chunkSize: number,
   chunks: Replica<T>['chunks'] = {},
@@ -62,15 +79,14 @@ export function mergeRecords<T extends ReplicaRecord>(
 
   const { chunkSize } = replica;
   const chunks = { ...replica.chunks };
-  const newerIds = new Set(newerRecords.map((record) => record.id));
-  const sortedRecords = replica.sortedRecords.filter((record) => !newerIds.has(record.id));
-
   for (const record of newerRecords) {
     const chunkIndex = Math.floor(record.id / chunkSize);
     const chunk = chunks[chunkIndex]?.slice() ?? new Array<T | null>(chunkSize).fill(null);
     chunk[record.id % chunkSize] = record;
     chunks[chunkIndex] = chunk;
-    sortedRecords.splice(findInsertionIndex(sortedRecords, record), 0, record);
   }
+
+  const olderRecords = newerRecords.flatMap((record) => findRecord(replica, record.id) ?? []);
+  const sortedRecords = updateSortedRecords(replica.sortedRecords, olderRecords, newerRecords);
   return { ...replica, chunks, sortedRecords };
 }

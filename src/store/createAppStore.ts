@@ -1,4 +1,5 @@
 import { combineReducers, configureStore, type Store } from '@reduxjs/toolkit';
+import { maintainCodeIndex } from './catalog/codeIndex';
 import { catalogReducer } from './catalog/slice';
 import { connectivityReducer } from './connectivity';
 import { draftsReducer } from './drafts/slice';
@@ -16,10 +17,12 @@ export type AppStore = Store<RootState>;
 
 /** Creates the state of one signed-in user. It is discarded at sign-out. */
 export function createAppStore(): AppStore {
-  return configureStore({
+  const store = configureStore({
     reducer: rootReducer,
     // Both development checks would walk the whole catalog on each action.
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({ immutableCheck: false, serializableCheck: false }),
   });
+  maintainCodeIndex(store);
+  return store;
 }

@@ -4,6 +4,7 @@ import { coalesceRuns } from '../../utils/coalesceRuns';
 import type { AppStore } from '../createAppStore';
 import { observeState } from '../observeState';
 import { createReplicaStorage } from './replicaStorage';
+import { selectHasMorePages } from './selectors';
 import { CUSTOMER_CHUNK_SIZE, PRODUCT_CHUNK_SIZE, restoreCatalog, type StoredCatalog } from './slice';
 
 const HEADER_KEY = 'catalog';
@@ -28,12 +29,19 @@ export async function persistCatalog(store: AppStore, cache: CacheStorage): Prom
     }),
   );
 
+  let storedHeader = header;
+  async function writeHeader({ reference, syncedAtMs }: CatalogHeader): Promise<void> {
+    if (reference === storedHeader?.reference && syncedAtMs === storedHeader.syncedAtMs) return;
+    await cache.setItem(HEADER_KEY, JSON.stringify({ reference, syncedAtMs }));
+    storedHeader = { reference, syncedAtMs };
+  }
+
   const writeCatalog = coalesceRuns(async () => {
+    if (selectHasMorePages(store.getState())) return;
     const { catalog } = store.getState();
     await productStorage.writeReplica(catalog.products);
     await customerStorage.writeReplica(catalog.customers);
-    const latestHeader: CatalogHeader = { reference: catalog.reference, syncedAtMs: catalog.syncedAtMs };
-    await cache.setItem(HEADER_KEY, JSON.stringify(latestHeader));
+    await writeHeader(catalog);
   });
 
   observeState(

@@ -14,6 +14,14 @@ export function selectIsCatalogReady({ catalog }: RootState): boolean {
   return catalog.syncedAtMs !== null && catalog.reference !== null;
 }
 
+/**
+ * True between the pages of a sync. One page can touch most chunks, so storing and indexing them
+ * waits for the last page.
+ */
+export function selectHasMorePages({ catalog }: RootState): boolean {
+  return catalog.hasMorePages.products || catalog.hasMorePages.customers;
+}
+
 export function selectCatalogSyncedAtMs(state: RootState): number | null {
   return state.catalog.syncedAtMs;
 }

@@ -7,11 +7,12 @@ import {
   indexProduct,
   type ReferenceData,
 } from '../../domain/catalog';
-import { createReplica, mergeRecords, type Replica, type ReplicaRecord } from '../../domain/replica';
+import { createReplica, mergeRecords, type Replica } from '../../domain/replica';
 import type { Customer, Product } from '../../services/api/schema';
 
-/** Sized so that a stored chunk stays far below Android's limit of 2 MB a value. A customer carries its last order. */
-export const PRODUCT_CHUNK_SIZE = 100;
+/** A sync stores each changed chunk whole, and a scan probes every chunk. This size balances the two. */
+export const PRODUCT_CHUNK_SIZE = 64;
+/** A customer carries its last order, and a chunk must stay far below Android's limit of 2 MB a value. */
 export const CUSTOMER_CHUNK_SIZE = 10;
 
 export type ReplicaName = 'products' | 'customers';
@@ -27,6 +28,8 @@ export interface StoredCatalog {
 interface CatalogState extends StoredCatalog {
   isRestored: boolean;
   hasSyncFailed: boolean;
+  /** True while a sync is between two pages of that replica. */
+  hasMorePages: Record<ReplicaName, boolean>;
 }
 
 const initialState: CatalogState = {
@@ -36,23 +39,19 @@ const initialState: CatalogState = {
   syncedAtMs: null,
   isRestored: false,
   hasSyncFailed: false,
+  hasMorePages: { products: false, customers: false },
 };
 
-/** Immer does not walk into a frozen object, so a shallow freeze spares it a visit to every record. */
-function freezeReplica<T extends ReplicaRecord>(replica: Replica<T>): Replica<T> {
-  freeze(replica.chunks);
-  freeze(replica.sortedRecords);
-  return replica;
-}
-
+// Immer does not walk into a frozen object, so the shallow `freeze` of each replica spares it a visit to
+// every record. The replica's arrays stay unfrozen, which makes them several times faster to iterate.
 const catalogSlice = createSlice({
   name: 'catalog',
   initialState,
   reducers: {
     restoreCatalog(state, { payload }: PayloadAction<StoredCatalog>) {
       state.reference = payload.reference;
-      state.products = freezeReplica(payload.products);
-      state.customers = freezeReplica(payload.customers);
+      state.products = freeze(payload.products);
+      state.customers = freeze(payload.customers);
       state.syncedAtMs = payload.syncedAtMs;
       state.isRestored = true;
     },
@@ -60,13 +59,19 @@ const catalogSlice = createSlice({
       state.reference = replaceEqualDeep(current(state).reference, payload);
     },
     mergeProducts(state, { payload }: PayloadAction<Product[]>) {
-      state.products = freezeReplica(mergeRecords(current(state).products, payload.map(indexProduct)));
+      state.products = freeze(mergeRecords(current(state).products, payload.map(indexProduct)));
     },
     mergeCustomers(state, { payload }: PayloadAction<Customer[]>) {
-      state.customers = freezeReplica(mergeRecords(current(state).customers, payload.map(indexCustomer)));
+      state.customers = freeze(mergeRecords(current(state).customers, payload.map(indexCustomer)));
     },
     setCheckpoint(state, { payload }: PayloadAction<{ name: ReplicaName; checkpoint: string }>) {
-      state[payload.name].checkpoint = payload.checkpoint;
+      const { name, checkpoint } = payload;
+      const replica = current(state)[name];
+      if (replica.checkpoint !== checkpoint)
+        Object.assign(state, { [name]: freeze({ ...replica, checkpoint }) });
+    },
+    setHasMorePages(state, { payload }: PayloadAction<{ name: ReplicaName; hasMorePages: boolean }>) {
+      state.hasMorePages[payload.name] = payload.hasMorePages;
     },
     startSync(state) {
       state.hasSyncFailed = false;
@@ -87,6 +92,7 @@ export const {
   mergeProducts,
   mergeCustomers,
   setCheckpoint,
+  setHasMorePages,
   startSync,
   completeSync,
   failSync,

@@ -114,6 +114,29 @@ describe('the stored catalog', () => {
     expect(countProducts(await openSyncedSession(environment))).toBe(26_000);
   });
 
+  it('is written once by a sync whose pages share chunks', async () => {
+    const environment = createCatalogEnvironment(1_200);
+    const { data } = environment.store;
+    updateRecord(data, data.products[0], { price: '1.00' });
+    const setItem = jest.spyOn(environment.services.storage, 'setItem');
+
+    await openSyncedSession(environment);
+
+    expect(countProducts(await openTestSession(environment))).toBe(1_200);
+    expect(setItem.mock.calls.filter(([key]) => key === 'cache:1:products:0')).toHaveLength(1);
+  });
+
+  it('still receives changes after a sync failed between its pages', async () => {
+    const environment = createCatalogEnvironment(1_200);
+    environment.faults.addFault({ type: 'networkError', path: '/products', skipCount: 1 });
+    const session = await openTestSession(environment);
+    await expect(session.syncCatalog()).rejects.toMatchObject({ code: 'no_connection' });
+
+    session.store.dispatch(mergeProducts([buildProduct({ id: 2_000, price: '3.00' })]));
+
+    expect(selectProduct((await openTestSession(environment)).store.getState(), 2_000).price).toBe('3.00');
+  });
+
   it('is repaired by the next sync if a chunk is corrupt', async () => {
     const environment = createCatalogEnvironment(250);
     await openSyncedSession(environment);

@@ -16,6 +16,7 @@ import {
   mergeProducts,
   type ReplicaName,
   setCheckpoint,
+  setHasMorePages,
   setReferenceData,
   startSync,
 } from './slice';
@@ -47,7 +48,7 @@ export function createCatalogSync(
     // The cursor outlives a failed run, so a dropped connection costs one page and not the whole download.
     let cursor: string | null = null;
 
-    return coalesceRuns(async () => {
+    async function fetchChanges(): Promise<void> {
       await catalogRestored;
       const updatedSince = store.getState().catalog[name].checkpoint ?? INITIAL_CHECKPOINT;
       let checkpoint = updatedSince;
@@ -57,12 +58,17 @@ export function createCatalogSync(
           limit: SYNC_PAGE_SIZE,
           cursor,
         });
+        if (page.nextCursor) store.dispatch(setHasMorePages({ name, hasMorePages: true }));
         store.dispatch(createMergeAction(page.items));
         checkpoint = page.items.at(-1)?.updatedAt ?? checkpoint;
         cursor = page.nextCursor;
       } while (cursor);
       store.dispatch(setCheckpoint({ name, checkpoint }));
-    });
+    }
+
+    return coalesceRuns(() =>
+      fetchChanges().finally(() => store.dispatch(setHasMorePages({ name, hasMorePages: false }))),
+    );
   }
 
   const syncProducts = createReplicaSync('products', fetchProductPage, mergeProducts);
