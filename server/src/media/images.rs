@@ -1,26 +1,23 @@
-//! Validates uploaded images and encodes their pixels again, upright and without any metadata.
+//! Encodes the pixels of an uploaded image into new files, so that none of its metadata is kept.
 
-use std::fmt::Display;
-use std::io::{Cursor, Write};
+use std::io::Write;
 use std::path::Path;
 
 use anyhow::Context;
 use image::codecs::jpeg::JpegEncoder;
 use image::codecs::png::PngEncoder;
-use image::{DynamicImage, ImageDecoder, ImageFormat, ImageReader, ImageResult};
+use image::{DynamicImage, ImageFormat, ImageResult};
 use tempfile::NamedTempFile;
 use tokio::sync::Semaphore;
 use tokio::task::spawn_blocking;
 
+use super::decoding::{DecodedImage, decode_image};
 use super::files::StagedFile;
-use super::jpeg::has_end_marker;
 use crate::error::ApiResult;
 use crate::http::{FILE_FIELD, create_temp_file};
 use crate::state::AppState;
-use crate::validation::{FieldErrorCode, Violation};
 
 pub const MAX_IMAGE_BYTES: usize = 15 * 1024 * 1024;
-const MAX_SIDE_PIXELS: u32 = 2_048;
 const THUMBNAIL_SIDE_PIXELS: u32 = 400;
 const JPEG_QUALITY: u8 = 85;
 const MAX_CONCURRENT_DECODES: usize = 2;
@@ -28,7 +25,7 @@ const MAX_CONCURRENT_DECODES: usize = 2;
 static DECODING_PERMITS: Semaphore = Semaphore::const_new(MAX_CONCURRENT_DECODES);
 
 pub async fn stage_image(state: &AppState, upload: NamedTempFile) -> ApiResult<StagedFile> {
-    process_upload(state, upload, DecodedImage::stage_file).await
+    process_upload(state, upload, stage_file).await
 }
 
 /// Returns the image and its thumbnail.
@@ -37,10 +34,10 @@ pub async fn stage_image_with_thumbnail(
     upload: NamedTempFile,
 ) -> ApiResult<(StagedFile, StagedFile)> {
     process_upload(state, upload, |image, data_directory| {
-        let thumbnail = image.create_thumbnail();
+        let thumbnail = create_thumbnail(&image.pixels);
         Ok((
-            image.stage_file(data_directory)?,
-            thumbnail.stage_file(data_directory)?,
+            stage_file(image, data_directory)?,
+            stage_file(&thumbnail, data_directory)?,
         ))
     })
     .await
@@ -67,89 +64,33 @@ async fn process_upload<T: Send + 'static>(
     .await?
 }
 
-struct DecodedImage {
-    /// 8-bit RGB, with an alpha channel only if some pixel is transparent.
-    pixels: DynamicImage,
-    /// JPEG or PNG.
-    format: ImageFormat,
-}
-
-impl DecodedImage {
-    /// Never scales up. An opaque thumbnail is a JPEG, which is several times smaller than a PNG.
-    fn create_thumbnail(&self) -> Self {
-        let longest_side = self.pixels.width().max(self.pixels.height());
-        let side = longest_side.min(THUMBNAIL_SIDE_PIXELS);
-        Self {
-            pixels: self.pixels.thumbnail(side, side),
-            format: if self.pixels.has_alpha() {
-                ImageFormat::Png
-            } else {
-                ImageFormat::Jpeg
-            },
-        }
-    }
-
-    fn stage_file(&self, data_directory: &Path) -> ApiResult<StagedFile> {
-        let bytes = self.encode_pixels().context("cannot encode the image")?;
-        let mut file = create_temp_file(data_directory)?;
-        file.write_all(&bytes)?;
-        Ok(StagedFile::new(file, self.format.extensions_str()[0])?)
-    }
-
-    fn encode_pixels(&self) -> ImageResult<Vec<u8>> {
-        let mut bytes = Vec::new();
-        if self.format == ImageFormat::Png {
-            self.pixels
-                .write_with_encoder(PngEncoder::new(&mut bytes))?;
+/// Never scales up. An opaque thumbnail is a JPEG, which is several times smaller than a PNG.
+fn create_thumbnail(pixels: &DynamicImage) -> DecodedImage {
+    let longest_side = pixels.width().max(pixels.height());
+    let side = longest_side.min(THUMBNAIL_SIDE_PIXELS);
+    DecodedImage {
+        pixels: pixels.thumbnail(side, side),
+        format: if pixels.has_alpha() {
+            ImageFormat::Png
         } else {
-            let encoder = JpegEncoder::new_with_quality(&mut bytes, JPEG_QUALITY);
-            self.pixels.write_with_encoder(encoder)?;
-        }
-        Ok(bytes)
+            ImageFormat::Jpeg
+        },
     }
 }
 
-/// Checks the dimensions in the header before it allocates any pixel.
-fn decode_image(bytes: &[u8]) -> Result<DecodedImage, Violation> {
-    let Ok(format @ (ImageFormat::Jpeg | ImageFormat::Png)) = image::guess_format(bytes) else {
-        let message = "must be a JPEG or PNG image";
-        return Err(Violation::new(FieldErrorCode::UnsupportedType, message));
-    };
-    let decoder = ImageReader::with_format(Cursor::new(bytes), format)
-        .into_decoder()
-        .map_err(describe_corruption)?;
-    validate_dimensions(decoder.dimensions())?;
-    if format == ImageFormat::Jpeg && !has_end_marker(bytes) {
-        return Err(describe_corruption("the end-of-image marker is missing"));
-    }
-    let pixels = read_upright_pixels(decoder).map_err(describe_corruption)?;
-    Ok(DecodedImage { pixels, format })
+fn stage_file(image: &DecodedImage, data_directory: &Path) -> ApiResult<StagedFile> {
+    let bytes = encode_image(image).context("cannot encode the image")?;
+    let mut file = create_temp_file(data_directory)?;
+    file.write_all(&bytes)?;
+    Ok(StagedFile::new(file, image.format.extensions_str()[0])?)
 }
 
-fn read_upright_pixels(mut decoder: impl ImageDecoder) -> ImageResult<DynamicImage> {
-    let orientation = decoder.orientation()?;
-    let mut pixels = DynamicImage::from_decoder(decoder)?;
-    pixels.apply_orientation(orientation);
-    Ok(if has_transparency(&pixels) {
-        pixels.into_rgba8().into()
+fn encode_image(DecodedImage { pixels, format }: &DecodedImage) -> ImageResult<Vec<u8>> {
+    let mut bytes = Vec::new();
+    if *format == ImageFormat::Png {
+        pixels.write_with_encoder(PngEncoder::new(&mut bytes))?;
     } else {
-        pixels.into_rgb8().into()
-    })
-}
-
-fn has_transparency(pixels: &DynamicImage) -> bool {
-    pixels.has_alpha() && pixels.to_rgba8().pixels().any(|pixel| pixel[3] < u8::MAX)
-}
-
-fn validate_dimensions((width, height): (u32, u32)) -> Result<(), Violation> {
-    if width.max(height) <= MAX_SIDE_PIXELS {
-        return Ok(());
+        pixels.write_with_encoder(JpegEncoder::new_with_quality(&mut bytes, JPEG_QUALITY))?;
     }
-    let message = format!("must be at most {MAX_SIDE_PIXELS} px a side, got {width}x{height}");
-    Err(Violation::new(FieldErrorCode::TooLarge, message))
-}
-
-fn describe_corruption(cause: impl Display) -> Violation {
-    let message = format!("is a truncated or corrupt image: {cause}");
-    Violation::new(FieldErrorCode::Invalid, message)
+    Ok(bytes)
 }

@@ -1,5 +1,6 @@
 //! Product images, and the file handling that they share with banners and documents.
 
+mod decoding;
 pub mod files;
 mod handlers;
 pub mod images;
