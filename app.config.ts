@@ -18,12 +18,14 @@ const config: ExpoConfig = {
   locales: { es: './assets/permissions.es.json' },
   ios: {
     bundleIdentifier: 'app.granel.admin',
+    buildNumber: '1',
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false } },
   },
   android: {
     package: 'app.granel.admin',
+    versionCode: 1,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND_COLOR },
     allowBackup: false,
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
