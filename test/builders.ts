@@ -1,7 +1,9 @@
 import type { Account, StoredCart, StoredNotification } from '../src/demo/storeData';
 import { createDraft, type DraftLine, type DraftOrder } from '../src/domain/draft';
 import type {
+  Banner,
   Brand,
+  BrandDocument,
   Category,
   Customer,
   Order,
@@ -208,6 +210,33 @@ export function buildNotification(overrides: Partial<StoredNotification> = {}): 
     read: false,
     muted: false,
     pushed: false,
+    ...overrides,
+  };
+}
+
+export function buildBanner(overrides: Partial<Banner> = {}): Banner {
+  return {
+    id: 1,
+    imageSrc: '/media/banner.png',
+    targetType: 'product',
+    target: '1',
+    placement: 'both',
+    position: 0,
+    updatedAt: BUILD_TIMESTAMP,
+    ...overrides,
+  };
+}
+
+export function buildBrandDocument(overrides: Partial<BrandDocument> = {}): BrandDocument {
+  return {
+    id: 1,
+    brandId: 1,
+    title: 'Spring catalogue',
+    type: 'catalogue',
+    src: '/documents/catalogue.pdf',
+    fileUrl: '/documents/catalogue.pdf',
+    sizeBytes: 204_800,
+    updatedAt: BUILD_TIMESTAMP,
     ...overrides,
   };
 }

@@ -1,8 +1,9 @@
+import { readSampleFile } from '../../dev/seed/sampleFiles';
 import { buildAccount, buildBrand, buildCustomer, buildOrder, buildProduct } from '../../test/builders';
 import { createApiClient } from '../services/api/client';
 import { fetchOrderPage } from '../services/api/orders';
 import { fetchAllPages } from '../services/api/paging';
-import { updateProduct } from '../services/api/products';
+import { updateProduct, uploadProductImage } from '../services/api/products';
 import { createMemoryStore } from './memoryStore';
 import { notifyStaff } from './notifications';
 import { describeNewOrder } from './notificationText';
@@ -57,6 +58,14 @@ describe('createMemoryStore', () => {
       { accountId: 1, notification: { id: 1, title: 'New order #1' } },
       { accountId: 3, notification: { id: 2, title: 'New order #1' } },
     ]);
+  });
+
+  it('resolves the URL of an upload to the URI of the picked file', async () => {
+    const file = readSampleFile('can-green.png');
+
+    const { src } = await uploadProductImage(client, 1, { file });
+
+    expect(store.transport.resolveUrl(`https://shop.example${src}`)).toBe(file.uri);
   });
 
   it('dates an order at 23:30 UTC on the next day in Madrid', async () => {

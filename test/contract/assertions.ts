@@ -23,3 +23,4 @@ export async function expectFieldError(
 }
 
 export const ANY_TIMESTAMP = expect.stringMatching(/^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{6}Z$/);
+export const ANY_MEDIA_PATH = expect.stringMatching(/^\/media\//);

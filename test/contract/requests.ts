@@ -1,3 +1,4 @@
+import { readSampleFile } from '../../dev/seed/sampleFiles';
 import type { SignUpRequest } from '../../dev/simulator/storefront';
 import type { NewBrand, NewCustomer, NewOrder, NewProduct, NewTicket } from '../../src/services/api/schema';
 
@@ -28,3 +29,5 @@ export const OTHER_SIGN_UP: SignUpRequest = {
   zone: 'peninsula',
 };
 export const NEW_TICKET: NewTicket = { subject: 'Broken jars', body: 'Three jars arrived broken.' };
+export const IMAGE_FILE = readSampleFile('can-green.png');
+export const PDF_FILE = readSampleFile('cierzal-terms.pdf');
