@@ -1,11 +1,20 @@
-import { fillField, pressButton, pressControl } from './actions';
+import { advanceClock, fillField, pressButton, pressControl } from './actions';
 import { launchSignedIn } from './launch';
+
+/** After a request with no reply, writes stay disabled until the app's next probe reaches the store. */
+export function waitForReconnection() {
+  return advanceClock(3_000);
+}
+
+export async function goToMenuScreen(name: string) {
+  await pressControl('tab', /^More/);
+  await pressButton(new RegExp(`^${name}`));
+}
 
 /** Launches the app and opens an entry of More. */
 export async function openMenuScreen(name: string, data = {}) {
   const environment = await launchSignedIn(data);
-  await pressControl('tab', /^More/);
-  await pressButton(new RegExp(`^${name}`));
+  await goToMenuScreen(name);
   return environment;
 }
 

@@ -2,6 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useConfirmation } from '../overlays/ConfirmationProvider';
+import { buildDiscardConfirmation } from './useGuardedClose';
 
 /** Asks before the screen is left with unsaved changes. Returns a function that closes it after a save. */
 export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): () => void {
@@ -11,14 +12,7 @@ export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): () => void {
   const [isSaved, setIsSaved] = useState(false);
 
   usePreventRemove(hasUnsavedChanges && !isSaved, async ({ data }) => {
-    const isConfirmed = await requestConfirmation({
-      title: getText('common.unsavedChanges.title'),
-      message: getText('common.unsavedChanges.message'),
-      confirmLabel: getText('common.unsavedChanges.discard'),
-      cancelLabel: getText('common.unsavedChanges.keepEditing'),
-      isDestructive: true,
-    });
-    if (isConfirmed) navigation.dispatch(data.action);
+    if (await requestConfirmation(buildDiscardConfirmation(getText))) navigation.dispatch(data.action);
   });
 
   useEffect(() => {

@@ -32,6 +32,7 @@ import {
   convertToNewBrand,
   SPECIAL_ZONES,
 } from './brandForm';
+import { DocumentsSection } from './DocumentsSection';
 
 export function BrandEditorScreen({ route }: StackScreenProps<'BrandEditor'>): ReactElement {
   const locale = useLocale();
@@ -120,6 +121,7 @@ export function BrandEditorScreen({ route }: StackScreenProps<'BrandEditor'>): R
             />
           ))}
         </FieldRow>
+        {brand && <DocumentsSection brandId={brand.id} />}
       </ScrollContent>
     </Screen>
   );

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { type Control, useController } from 'react-hook-form';
-import { FieldFrame } from '../../components/forms/FieldFrame';
+import { SegmentedField } from '../../components/forms/SegmentedField';
 import { Notice } from '../../components/Notice';
 import { useConfirmation } from '../../components/overlays/ConfirmationProvider';
-import { SegmentedControl } from '../../components/SegmentedControl';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { PriceMode } from '../../services/api/schema';
 import { selectCustomers } from '../../store/catalog/selectors';
@@ -50,19 +49,16 @@ export function PriceModeField({
   }
 
   return (
-    <FieldFrame
+    <SegmentedField
       label={getText('storeSettings.priceMode')}
       hint={getText(`storeSettings.priceModeHint.${value}`)}
-    >
-      <SegmentedControl
-        options={PRICE_MODES.map((mode) => ({
-          value: mode,
-          label: getText(`storeSettings.priceModes.${mode}`),
-        }))}
-        value={value}
-        onChange={changeMode}
-        isDisabled={isDisabled}
-      />
-    </FieldFrame>
+      options={PRICE_MODES.map((mode) => ({
+        value: mode,
+        label: getText(`storeSettings.priceModes.${mode}`),
+      }))}
+      value={value}
+      onChange={changeMode}
+      isDisabled={isDisabled}
+    />
   );
 }

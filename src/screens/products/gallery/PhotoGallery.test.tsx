@@ -1,11 +1,15 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { advanceClock, pressButton } from '../../../../test/app/actions';
-import { fillNewProduct, openProductEditor, openProductList } from '../../../../test/app/catalog';
+import { pressButton } from '../../../../test/app/actions';
+import {
+  fillNewProduct,
+  openProductEditor,
+  openProductList,
+  waitForReconnection,
+} from '../../../../test/app/catalog';
 import type { TestEnvironment } from '../../../../test/app/environment';
 
 const UPLOAD = { method: 'POST', path: /\/images$/ } as const;
-const PROBE_INTERVAL_MS = 3_000;
 
 /** Returns the picked files behind the images of the store's first product. */
 function listStoredPhotoUris({ store }: TestEnvironment) {
@@ -87,7 +91,7 @@ describe('a failed upload', () => {
     environment.faults.addFault({ ...UPLOAD, type: 'networkError', skipCount: 1 });
     await pressButton('Create product');
     expect(screen.getByText('The product is saved, but a photo was not sent')).toBeOnTheScreen();
-    await advanceClock(PROBE_INTERVAL_MS);
+    await waitForReconnection();
 
     await pressButton('Save changes');
 
@@ -100,7 +104,7 @@ describe('a failed upload', () => {
     await takePhotos(1);
     faults.addFault({ ...UPLOAD, type: 'lostReply' });
     await pressButton('Save changes');
-    await advanceClock(PROBE_INTERVAL_MS);
+    await waitForReconnection();
 
     await pressButton('Save changes');
 
