@@ -9,6 +9,7 @@ import { enums } from './enums';
 import { errors } from './errors';
 import { firstSteps } from './firstSteps';
 import { home } from './home';
+import { importReport } from './importReport';
 import { lock } from './lock';
 import { login } from './login';
 import { navigation } from './navigation';
@@ -39,6 +40,7 @@ export const MESSAGES = {
   errors,
   firstSteps,
   home,
+  importReport,
   lock,
   login,
   navigation,

@@ -1,0 +1,103 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SummaryCard } from '../../components/layout/Card';
+import { ListRow } from '../../components/lists/ListRow';
+import { Notice } from '../../components/Notice';
+import { Text } from '../../components/Text';
+import { useLocale } from '../../locales/LocaleProvider';
+import type { FieldChange, ImportReport } from '../../services/api/schema';
+import { describeColumn, describeValue } from './importText';
+import { ReportSection } from './ReportSection';
+
+export function ImportCounts({ report }: { report: ImportReport }): ReactElement {
+  const { getText, formatNumber } = useLocale();
+  const counts = [
+    { label: getText('transfer.created'), count: report.createdCount },
+    { label: getText('transfer.updated'), count: report.updatedCount },
+    { label: getText('transfer.unchanged'), count: report.unchangedCount },
+    { label: getText('transfer.skipped'), count: report.skippedCount },
+  ];
+
+  return (
+    <SummaryCard style={styles.counts}>
+      {counts.map(({ label, count }) => (
+        <View key={label} accessible aria-label={`${label}: ${count}`} style={styles.count}>
+          <Text variant="title" isNumeric>
+            {formatNumber(count)}
+          </Text>
+          <Text variant="caption">{label}</Text>
+        </View>
+      ))}
+    </SummaryCard>
+  );
+}
+
+function ChangeLine({ field, oldValue, newValue }: FieldChange): ReactElement {
+  const locale = useLocale();
+  return (
+    <Text color="secondaryText">
+      {`${describeColumn(field, locale)}: ${describeValue(field, oldValue, locale)} → `}
+      <Text weight="bold">{describeValue(field, newValue, locale)}</Text>
+    </Text>
+  );
+}
+
+export function ImportPreview({ report }: { report: ImportReport }): ReactElement {
+  const { getText } = useLocale();
+  const describeRow = ({ rowNumber, key }: { rowNumber: number; key?: string }): string =>
+    [getText('transfer.row', { number: rowNumber }), key].filter(Boolean).join(' · ');
+
+  return (
+    <>
+      <ImportCounts report={report} />
+      {report.ignoredColumns.length > 0 && (
+        <Notice
+          tone="warning"
+          title={getText('transfer.ignoredColumns')}
+          message={report.ignoredColumns.join(', ')}
+        />
+      )}
+      <ReportSection
+        title={getText('transfer.updated')}
+        rows={report.updated}
+        totalCount={report.updatedCount}
+        renderRow={(row) => (
+          <ListRow title={row.name} subtitle={describeRow(row)}>
+            {row.changes.map((change) => (
+              <ChangeLine key={change.field} {...change} />
+            ))}
+          </ListRow>
+        )}
+      />
+      <ReportSection
+        title={getText('transfer.created')}
+        rows={report.created}
+        totalCount={report.createdCount}
+        renderRow={(row) => <ListRow title={row.name} subtitle={describeRow(row)} />}
+      />
+      <ReportSection
+        title={getText('transfer.skipped')}
+        rows={report.skipped}
+        totalCount={report.skippedCount}
+        renderRow={(row) => (
+          <ListRow title={describeRow(row)}>
+            <Text color="secondaryText">{getText(`importReport.skipReasons.${row.reason}`)}</Text>
+          </ListRow>
+        )}
+      />
+      {(['newBrands', 'newCategories', 'newRates'] as const).map((name) => (
+        <ReportSection
+          key={name}
+          title={getText(`transfer.${name}`)}
+          rows={report[name]}
+          renderRow={(title) => <ListRow title={title} />}
+        />
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  counts: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, paddingHorizontal: 8 },
+  count: { flexGrow: 1, alignItems: 'center' },
+});
