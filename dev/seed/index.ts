@@ -5,6 +5,7 @@ import { markOlderNotificationsRead, seedActivity } from './activity';
 import { seedProducts, seedReferenceData } from './catalog';
 import type { SeedContext } from './context';
 import { seedActiveCustomers } from './customers';
+import { seedMedia } from './media';
 
 /** Loads the sample wholesaler into an empty store through its API. `credentials` are an administrator's. */
 export async function seedStore(serverUrl: string, credentials: LoginRequest): Promise<void> {
@@ -23,7 +24,7 @@ export async function seedStore(serverUrl: string, credentials: LoginRequest): P
     },
   };
   await seedReferenceData(context);
-  await Promise.all([seedProducts(context), seedActiveCustomers(context)]);
+  await Promise.all([seedProducts(context).then(() => seedMedia(context)), seedActiveCustomers(context)]);
   await seedActivity(context);
   await markOlderNotificationsRead(context);
 }

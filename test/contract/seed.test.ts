@@ -1,6 +1,8 @@
 import { seedStore } from '../../dev/seed';
+import { fetchBanners } from '../../src/services/api/banners';
 import { fetchCustomerPage } from '../../src/services/api/customers';
 import { fetchDashboard } from '../../src/services/api/dashboard';
+import { fetchDocuments } from '../../src/services/api/documents';
 import { fetchNotificationSummary } from '../../src/services/api/notifications';
 import { fetchProductPage } from '../../src/services/api/products';
 import { openServerStore, setUpStore } from './stores';
@@ -23,6 +25,14 @@ describe('seedStore', () => {
       abandonedCarts: 5,
     });
     expect(await fetchNotificationSummary(store.admin)).toMatchObject({ unreadCount: 3 });
+  });
+
+  it('uploads the pictures, banners and documents that the demo shows', async () => {
+    const [product] = (await fetchProductPage(store.admin, { scanned_code: 'VL-1020' })).items;
+
+    expect(product.images).toHaveLength(1);
+    expect(await fetchBanners(store.admin)).toHaveLength(3);
+    expect(await fetchDocuments(store.admin, product.brandId)).toHaveLength(2);
   });
 
   it('leaves the stock that the demo shows', async () => {
