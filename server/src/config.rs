@@ -6,7 +6,7 @@ use std::time::Duration;
 
 use anyhow::{Context, Result, bail, ensure};
 use lettre::message::Mailbox;
-use url::Url;
+use url::{Position, Url};
 
 const DEFAULT_DATA_DIRECTORY: &str = "./data";
 const DEFAULT_BIND_ADDRESS: &str = "127.0.0.1:8080";
@@ -68,6 +68,13 @@ pub struct MailConfig {
 
 impl Config {
     pub fn from_env() -> Result<Self> {
+        for (name, value) in std::env::vars_os() {
+            let name = name.to_string_lossy();
+            ensure!(
+                !name.starts_with("GRANEL_") || value.to_str().is_some(),
+                "{name} must be valid UTF-8"
+            );
+        }
         Self::from_variables(|name| std::env::var(name).ok())
     }
 
@@ -81,6 +88,14 @@ impl Config {
         };
         let data_directory = get_value("GRANEL_DATA_DIR").unwrap_or(DEFAULT_DATA_DIRECTORY.into());
         let bind_address = get_value("GRANEL_BIND_ADDRESS").unwrap_or(DEFAULT_BIND_ADDRESS.into());
+        let push_relay_token = get_value("GRANEL_PUSH_RELAY_TOKEN");
+        if let Some(token) = &push_relay_token {
+            get_pair("GRANEL_PUSH_RELAY_URL", "GRANEL_PUSH_RELAY_TOKEN")?;
+            ensure!(
+                token.bytes().all(|byte| byte.is_ascii_graphic()),
+                "GRANEL_PUSH_RELAY_TOKEN must be printable ASCII without spaces"
+            );
+        }
 
         Ok(Self {
             data_directory: data_directory.into(),
@@ -99,7 +114,7 @@ impl Config {
             push_relay_url: get_value("GRANEL_PUSH_RELAY_URL")
                 .map(|url| parse_relay_url(&url))
                 .transpose()?,
-            push_relay_token: get_value("GRANEL_PUSH_RELAY_TOKEN"),
+            push_relay_token,
             write_timeout: WRITE_TIMEOUT,
             timings: Timings::default(),
         })
@@ -107,11 +122,11 @@ impl Config {
 }
 
 fn parse_mail_config(smtp_url: &str, sender: &str) -> Result<MailConfig> {
-    let mut smtp_url = Url::parse(smtp_url).context("GRANEL_SMTP_URL must be a URL")?;
-    ensure!(
-        matches!(smtp_url.scheme(), "smtp" | "smtps") && smtp_url.has_host(),
-        "GRANEL_SMTP_URL must start with smtp://HOST or smtps://HOST"
-    );
+    // The message omits the value, which can hold a password.
+    let mut smtp_url = Url::parse(smtp_url).ok().filter(is_smtp_url).context(
+        "GRANEL_SMTP_URL must be smtp[s]://[USER:PASSWORD@]HOST[:PORT], with USER and PASSWORD \
+         percent-encoded",
+    )?;
     if smtp_url.scheme() == "smtp" && !has_loopback_host(&smtp_url) {
         // lettre treats a bare smtp:// as plaintext; this makes STARTTLS mandatory.
         smtp_url.set_query(Some("tls=required"));
@@ -120,6 +135,14 @@ fn parse_mail_config(smtp_url: &str, sender: &str) -> Result<MailConfig> {
         .parse()
         .with_context(|| format!("GRANEL_MAIL_FROM must be an email address, got {sender:?}"))?;
     Ok(MailConfig { smtp_url, sender })
+}
+
+fn is_smtp_url(url: &Url) -> bool {
+    // An unencoded `/`, `?` or `#` in the password would make the user name the host.
+    matches!(url.scheme(), "smtp" | "smtps")
+        && url.has_host()
+        && url.username().is_empty() == url.password().is_none()
+        && !url[Position::BeforePath..].contains('@')
 }
 
 fn parse_relay_url(text: &str) -> Result<Url> {

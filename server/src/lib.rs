@@ -20,6 +20,7 @@ pub mod http;
 pub mod language;
 pub mod mail;
 pub mod media;
+pub mod middleware;
 pub mod money;
 pub mod notifications;
 pub mod openapi;

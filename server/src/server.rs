@@ -18,6 +18,8 @@ use tokio_cron_scheduler::JobScheduler;
 use crate::config::{Config, TlsConfig};
 use crate::http::compression::{mark_uncompressed_reply, remove_identity_encoding};
 use crate::http::router::mount_routes;
+use crate::media::remove_stray_files;
+use crate::middleware::{build_security_headers, log_request};
 use crate::notifications::retention::start_retention_scheduler;
 use crate::notifications::spawn_delivery_tasks;
 use crate::push_messages::run_fan_out;
@@ -48,6 +50,9 @@ impl ApiServer {
         let listener = TcpListener::bind(bind_address)
             .with_context(|| format!("cannot listen on GRANEL_BIND_ADDRESS {bind_address}"))?;
         let address = listener.local_addr()?;
+        remove_stray_files(&state)
+            .await
+            .context("cannot clear the temporary files in GRANEL_DATA_DIR")?;
 
         let worker_state = state.clone();
         let server = HttpServer::new(move || {
@@ -57,6 +62,8 @@ impl ApiServer {
                 .wrap(from_fn(mark_uncompressed_reply))
                 .wrap(Compress::default())
                 .wrap(from_fn(remove_identity_encoding))
+                .wrap(build_security_headers())
+                .wrap(from_fn(log_request))
         })
         .shutdown_signal(build_shutdown_signal(state.clone())?)
         .keep_alive(KEEP_ALIVE_TIMEOUT)
@@ -106,11 +113,20 @@ fn build_shutdown_signal(state: Data<AppState>) -> Result<impl Future<Output = (
 }
 
 fn load_tls_config(tls: &TlsConfig) -> Result<rustls::ServerConfig> {
-    let certificates = CertificateDer::pem_file_iter(&tls.certificate_path)
+    let certificates: Vec<_> = CertificateDer::pem_file_iter(&tls.certificate_path)
         .and_then(Iterator::collect)
         .with_context(|| format!("cannot read GRANEL_TLS_CERT {:?}", tls.certificate_path))?;
-    let key = PrivateKeyDer::from_pem_file(&tls.key_path)
-        .with_context(|| format!("cannot read GRANEL_TLS_KEY {:?}", tls.key_path))?;
+    ensure!(
+        !certificates.is_empty(),
+        "GRANEL_TLS_CERT {:?} holds no PEM certificate",
+        tls.certificate_path
+    );
+    let key = PrivateKeyDer::from_pem_file(&tls.key_path).with_context(|| {
+        format!(
+            "cannot read a PEM key from GRANEL_TLS_KEY {:?}",
+            tls.key_path
+        )
+    })?;
     let provider = Arc::new(rustls::crypto::aws_lc_rs::default_provider());
     rustls::ServerConfig::builder_with_provider(provider)
         .with_safe_default_protocol_versions()?

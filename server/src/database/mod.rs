@@ -1,25 +1,27 @@
 //! The SQLite database: a pool of read-only connections and one write connection.
 
+mod directory;
 mod paging;
 mod records;
 mod transaction;
 
-use std::fs::{DirBuilder, File, OpenOptions};
-use std::io;
-use std::os::unix::fs::{DirBuilderExt, OpenOptionsExt};
 use std::path::Path;
 use std::sync::Arc;
 use std::time::Duration;
 
-use anyhow::Context;
+use anyhow::{Context, bail, ensure};
 use sqlx::SqlitePool;
+use sqlx::migrate::MigrateError;
 use sqlx::sqlite::{SqliteConnectOptions, SqliteJournalMode, SqlitePoolOptions, SqliteSynchronous};
 use tokio::sync::broadcast;
 
+pub use directory::{create_private_directory, create_private_file, restrict_data_directory};
 pub use paging::{ListQuery, Page, PageParams, parse_search_terms};
 pub use records::{RecordSource, SortOrder, map_unique_violation};
 pub use transaction::{ChangedResource, WriteTransaction};
 
+use self::directory::lock_data_directory;
+use crate::backup::STAGING_DIRECTORY_NAME;
 use crate::config::Config;
 use crate::error::{ApiError, ApiResult};
 use crate::time::Clock;
@@ -46,8 +48,15 @@ impl Database {
         let _migration_lock = lock_data_directory(directory)
             .await
             .with_context(|| format!("cannot open GRANEL_DATA_DIR {directory:?}"))?;
-        create_private_file(&path)
-            .with_context(|| format!("cannot write to GRANEL_DATA_DIR {directory:?}"))?;
+        ensure!(
+            !directory.join(STAGING_DIRECTORY_NAME).try_exists()?,
+            "GRANEL_DATA_DIR {directory:?} holds an incomplete backup"
+        );
+        if !path.try_exists()? {
+            // SQLite would create the database world-readable. Its journal files inherit this mode.
+            create_private_file(&path)
+                .with_context(|| format!("cannot write to GRANEL_DATA_DIR {directory:?}"))?;
+        }
 
         let options = SqliteConnectOptions::new()
             .filename(&path)
@@ -58,10 +67,7 @@ impl Database {
             .synchronous(SqliteSynchronous::Full)
             .foreign_keys(true);
         let write_pool = build_pool(1, write_options);
-        sqlx::migrate!()
-            .run(&write_pool)
-            .await
-            .with_context(|| format!("cannot migrate the database {path:?}"))?;
+        apply_migrations(&write_pool, &path).await?;
 
         Ok(Self {
             read_pool: build_pool(READ_CONNECTION_COUNT, options.read_only(true)),
@@ -70,6 +76,15 @@ impl Database {
             clock,
             change_sender: broadcast::Sender::new(CHANGE_CHANNEL_CAPACITY),
         })
+    }
+
+    /// Like [`Self::open`], but a mistyped `GRANEL_DATA_DIR` is an error instead of an empty store.
+    pub async fn open_existing(config: &Config, clock: Arc<dyn Clock>) -> anyhow::Result<Self> {
+        let directory = &config.data_directory;
+        std::fs::metadata(directory.join(DATABASE_FILE_NAME)).with_context(|| {
+            format!("cannot find {DATABASE_FILE_NAME} in GRANEL_DATA_DIR {directory:?}")
+        })?;
+        Self::open(config, clock).await
     }
 
     pub fn reader(&self) -> &SqlitePool {
@@ -107,24 +122,18 @@ fn build_pool(connection_count: u32, options: SqliteConnectOptions) -> SqlitePoo
         .connect_lazy_with(options.pragma("temp_store", "MEMORY"))
 }
 
-/// Creates `directory` if needed, and holds an exclusive lock on it until the result is dropped.
-async fn lock_data_directory(directory: &Path) -> io::Result<File> {
-    DirBuilder::new()
-        .recursive(true)
-        .mode(0o700)
-        .create(directory)?;
-    let handle = File::open(directory)?;
-    tokio::task::spawn_blocking(move || handle.lock().map(|()| handle)).await?
-}
-
-/// SQLite would create the database world-readable. Its journal files inherit this mode.
-fn create_private_file(path: &Path) -> io::Result<()> {
-    if !path.try_exists()? {
-        OpenOptions::new()
-            .write(true)
-            .create_new(true)
-            .mode(0o600)
-            .open(path)?;
-    }
-    Ok(())
+async fn apply_migrations(write_pool: &SqlitePool, path: &Path) -> anyhow::Result<()> {
+    let error: anyhow::Error = match sqlx::migrate!().run(write_pool).await {
+        Ok(()) => return Ok(()),
+        Err(MigrateError::VersionMissing(version)) => bail!(
+            "the database {path:?} is from a newer release: granel-server {} lacks its migration \
+             {version}. Run the newer release, or restore a backup taken before the upgrade",
+            env!("CARGO_PKG_VERSION")
+        ),
+        Err(MigrateError::Execute(error)) => ApiError::from(error).into(),
+        Err(error) => error.into(),
+    };
+    Err(error.context(format!(
+        "cannot open or migrate the database {path:?} in GRANEL_DATA_DIR"
+    )))
 }

@@ -12,6 +12,8 @@ use crate::validation::FieldError;
 
 const SQLITE_BUSY: i32 = 5;
 const SQLITE_FULL: i32 = 13;
+/// The write-ahead log's index cannot grow, as when the database is opened on a full disk.
+const SQLITE_IOERR_SHMSIZE: i32 = 4_874;
 const MAX_ERRORS_IN_DETAIL: usize = 5;
 
 pub type ApiResult<T> = Result<T, ApiError>;
@@ -96,18 +98,18 @@ fn join_messages(errors: &[FieldError]) -> String {
 
 impl From<sqlx::Error> for ApiError {
     fn from(error: sqlx::Error) -> Self {
-        match (get_primary_result_code(&error), &error) {
-            (Some(SQLITE_BUSY), _) | (_, sqlx::Error::PoolTimedOut) => Self::StoreBusy,
-            (Some(SQLITE_FULL), _) => Self::StorageFull,
+        match get_extended_result_code(&error) {
+            Some(SQLITE_FULL | SQLITE_IOERR_SHMSIZE) => Self::StorageFull,
+            // The low byte is the primary result code.
+            Some(code) if code & 0xff == SQLITE_BUSY => Self::StoreBusy,
+            _ if matches!(error, sqlx::Error::PoolTimedOut) => Self::StoreBusy,
             _ => Self::Internal(error.into()),
         }
     }
 }
 
-/// SQLite's primary result code is the low byte of the extended code that SQLx reports.
-fn get_primary_result_code(error: &sqlx::Error) -> Option<i32> {
-    let extended_code: i32 = error.as_database_error()?.code()?.parse().ok()?;
-    Some(extended_code & 0xff)
+fn get_extended_result_code(error: &sqlx::Error) -> Option<i32> {
+    error.as_database_error()?.code()?.parse().ok()
 }
 
 impl From<io::Error> for ApiError {

@@ -47,9 +47,26 @@ fn names_the_variable_of_an_invalid_setting() {
         ("GRANEL_TLS_CERT", "cert.pem", "GRANEL_TLS_KEY"),
         ("GRANEL_SMTP_URL", "smtp://localhost", "GRANEL_MAIL_FROM"),
         ("GRANEL_PUSH_RELAY_URL", "relay", "GRANEL_PUSH_RELAY_URL"),
+        ("GRANEL_PUSH_RELAY_TOKEN", "abc", "GRANEL_PUSH_RELAY_URL"),
     ] {
         let message = parse_config(&[(name, value)]).err().unwrap().to_string();
 
         assert!(message.starts_with(expected_prefix), "{message}");
+    }
+}
+
+#[test]
+fn rejects_an_unencoded_smtp_password_without_repeating_it() {
+    for password in ["12/secret", "12?secret", "12#secret", "x/secret"] {
+        let url = format!("smtp://shop:{password}@mail.example.com");
+        let variables = [
+            ("GRANEL_SMTP_URL", url.as_str()),
+            ("GRANEL_MAIL_FROM", "shop@example.com"),
+        ];
+
+        let message = format!("{:#}", parse_config(&variables).err().unwrap());
+
+        assert!(message.contains("percent-encoded"), "{message}");
+        assert!(!message.contains("secret"), "{message}");
     }
 }

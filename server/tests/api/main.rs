@@ -11,6 +11,7 @@ mod config;
 mod customers;
 mod dashboard;
 mod database;
+mod hosting;
 mod http;
 mod media;
 mod money;

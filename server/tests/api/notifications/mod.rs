@@ -66,11 +66,6 @@ impl RelayFixture {
     }
 }
 
-async fn register_device(client: &ApiClient, path: &str, token: &str) {
-    let device = json!({ "token": token, "platform": "android", "locale": "en-GB" });
-    client.put(path, device).await.expect_status(200);
-}
-
 async fn get_delivery_status(client: &ApiClient) -> Value {
     client
         .get("/notifications/delivery")

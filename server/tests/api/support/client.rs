@@ -1,5 +1,8 @@
+use std::sync::Arc;
+
 use reqwest::header::HeaderMap;
 use reqwest::{Method, RequestBuilder};
+use rustls::ClientConfig;
 use serde_json::{Value, json};
 
 /// Sends requests to one server, with one token or none.
@@ -9,6 +12,7 @@ pub struct ApiClient {
     pub base_url: String,
     pub token: Option<String>,
     headers: HeaderMap,
+    pub(super) tls_config: Option<Arc<ClientConfig>>,
 }
 
 impl ApiClient {
@@ -20,12 +24,25 @@ impl ApiClient {
             base_url,
             token: None,
             headers: HeaderMap::new(),
+            tls_config: None,
         }
     }
 
     pub fn with_token(&self, token: &str) -> Self {
         Self {
             token: Some(token.to_owned()),
+            ..self.clone()
+        }
+    }
+
+    /// Returns a client that uses `tls_config` for requests and streams.
+    pub fn with_tls_config(&self, tls_config: ClientConfig) -> Self {
+        let builder = reqwest::Client::builder()
+            .no_proxy()
+            .tls_backend_preconfigured(tls_config.clone());
+        Self {
+            http_client: builder.build().unwrap(),
+            tls_config: Some(Arc::new(tls_config)),
             ..self.clone()
         }
     }

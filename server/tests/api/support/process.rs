@@ -2,12 +2,15 @@
 
 use std::io::{BufRead, BufReader};
 use std::net::SocketAddr;
-use std::path::Path;
+use std::os::unix::fs::PermissionsExt;
+use std::path::{Path, PathBuf};
 use std::process::{Child, Command, ExitStatus, Stdio};
+use std::sync::{Arc, Mutex};
 
 use serde_json::Value;
+use tempfile::TempDir;
 
-use super::ApiClient;
+use super::{ApiClient, TestServer, wait_until};
 
 /// `arguments` are separated by spaces. The command inherits no environment variable.
 pub fn build_command(data_directory: &Path, arguments: &str) -> Command {
@@ -44,11 +47,40 @@ pub fn run_user_create(data_directory: &Path, username: &str, options: &str) -> 
     stdout.lines().last().unwrap().to_owned()
 }
 
+/// `url_path` is a record's field, such as `src`.
+pub fn resolve_file_path(data_directory: &TempDir, url_path: &Value) -> PathBuf {
+    data_directory
+        .path()
+        .join(url_path.as_str().unwrap().trim_start_matches('/'))
+}
+
+/// Returns the permission bits in octal, such as "600".
+pub fn read_file_mode(path: &Path) -> String {
+    format!(
+        "{:o}",
+        path.metadata().unwrap().permissions().mode() & 0o777
+    )
+}
+
+impl TestServer {
+    /// Builds a command on this server's data directory.
+    pub fn build_command(&self, arguments: &str) -> Command {
+        build_command(self.data_directory.path(), arguments)
+    }
+
+    /// Expects success, and returns stdout.
+    #[track_caller]
+    pub fn run_command(&self, arguments: &str) -> String {
+        expect_success(&mut self.build_command(arguments))
+    }
+}
+
 /// A `serve` process. Dropping it sends SIGKILL.
 pub struct ServerProcess {
     pub address: SocketAddr,
     pub anonymous: ApiClient,
     child: Child,
+    log: Arc<Mutex<Vec<String>>>,
 }
 
 /// Starts a `serve` command from [`build_command`] and waits until it logs its address.
@@ -64,12 +96,20 @@ pub fn spawn_server_process(command: &mut Command) -> ServerProcess {
             entry["fields"]["address"].as_str()?.parse().ok()
         })
         .expect("the server exited before it logged its address");
+    let log = Arc::new(Mutex::new(Vec::new()));
+    let shared_log = log.clone();
     // A full pipe would block the server.
-    std::thread::spawn(move || log_lines.for_each(|line| eprintln!("{line}")));
+    std::thread::spawn(move || {
+        for line in log_lines {
+            eprintln!("{line}");
+            shared_log.lock().unwrap().push(line);
+        }
+    });
     ServerProcess {
         address,
         anonymous: ApiClient::new(format!("http://{address}")),
         child,
+        log,
     }
 }
 
@@ -78,6 +118,13 @@ impl ServerProcess {
     pub fn send_signal(&self, signal_name: &str) {
         let script = format!("kill -s {signal_name} {}", self.child.id());
         expect_success(Command::new("sh").args(["-c", &script]));
+    }
+
+    /// Waits until the log contains `text`, and returns the lines that follow the start-up.
+    pub async fn wait_for_log(&self, text: &str) -> String {
+        let read_log = || self.log.lock().unwrap().join("\n");
+        wait_until(text, async || read_log().contains(text)).await;
+        read_log()
     }
 
     pub fn wait_for_exit(&mut self) -> ExitStatus {

@@ -75,6 +75,11 @@ pub fn build_push_message(overrides: Value) -> Value {
     merge_json(defaults, overrides)
 }
 
+pub async fn register_device(client: &ApiClient, path: &str, token: &str) {
+    let device = json!({ "token": token, "platform": "android", "locale": "en-GB" });
+    client.put(path, device).await.expect_status(200);
+}
+
 /// A customer's requests.
 impl ApiClient {
     /// Registers `luis@example.com`, and returns a client that is signed in as that customer.

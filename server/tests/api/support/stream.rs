@@ -2,17 +2,21 @@ use futures_util::{SinkExt, StreamExt};
 use serde_json::{Value, json};
 use tokio::net::TcpStream;
 use tokio_tungstenite::tungstenite::{Error, Message, Result};
-use tokio_tungstenite::{MaybeTlsStream, WebSocketStream, connect_async};
+use tokio_tungstenite::{
+    Connector, MaybeTlsStream, WebSocketStream, connect_async_tls_with_config,
+};
 
 use super::{ApiClient, WAIT_TIMEOUT};
 
 /// A notification stream. Dropping it ends the connection without a close frame.
-pub struct StreamClient(WebSocketStream<MaybeTlsStream<TcpStream>>);
+pub struct StreamClient(pub WebSocketStream<MaybeTlsStream<TcpStream>>);
 
 impl ApiClient {
     pub async fn connect_stream(&self) -> Result<StreamClient> {
         let base_url = self.base_url.replacen("http", "ws", 1);
-        let (socket, _) = connect_async(format!("{base_url}/notifications/stream")).await?;
+        let url = format!("{base_url}/notifications/stream");
+        let connector = self.tls_config.clone().map(Connector::Rustls);
+        let (socket, _) = connect_async_tls_with_config(url, None, false, connector).await?;
         Ok(StreamClient(socket))
     }
 

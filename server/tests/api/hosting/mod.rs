@@ -1,0 +1,5 @@
+mod full_disk;
+mod requests;
+mod shutdown;
+mod startup;
+mod tls;
