@@ -16,9 +16,11 @@ pub fn build_search_text(fields: &[Option<&str>]) -> String {
     normalize_search_text(&present_fields.join(" "))
 }
 
-/// Builds a `*_key` column: equal for texts that differ only in case or surrounding whitespace.
+/// Builds a `*_key` column: equal for texts that differ only in case, in surrounding whitespace,
+/// or in a no-break space where the other has a space.
 pub fn build_unique_key(text: &str) -> String {
-    text.trim().to_lowercase().nfc().collect()
+    let text = text.trim().replace('\u{a0}', " ");
+    text.to_lowercase().nfc().collect()
 }
 
 /// Replaces each run of whitespace, line breaks included, with one space. Keeps U+00A0.

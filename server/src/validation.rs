@@ -45,6 +45,7 @@ pub enum FieldErrorCode {
     ConvertedToDate,
     FormulaError,
     AmbiguousName,
+    MissingLeadingZeros,
 }
 
 #[derive(Clone, Debug, Serialize, ToSchema)]

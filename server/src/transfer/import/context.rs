@@ -4,6 +4,7 @@ use std::hash::Hash;
 
 use super::PlannedWrite;
 use super::errors::RowErrors;
+use super::padded_codes::PaddedCodes;
 use super::report::ReportedRecord;
 use crate::transfer::columns::Column;
 use crate::transfer::models::{ImportParams, ImportReport};
@@ -16,6 +17,7 @@ pub struct PlanContext<'table> {
     pub params: ImportParams,
     pub header: &'table Header,
     pub references: References,
+    pub padded_codes: PaddedCodes,
     pub errors: RowErrors,
     pub report: ImportReport,
 }

@@ -4,6 +4,7 @@ mod context;
 mod customers;
 mod errors;
 mod numbers;
+mod padded_codes;
 mod products;
 mod report;
 mod row_parser;
@@ -26,6 +27,7 @@ use crate::error::ApiResult;
 use crate::state::AppState;
 use context::PlanContext;
 use errors::RowErrors;
+use padded_codes::PaddedCodes;
 
 const WRITE_BATCH_SIZE: usize = 2_000;
 
@@ -33,6 +35,8 @@ const WRITE_BATCH_SIZE: usize = 2_000;
 pub trait Importer {
     const COLUMNS: &[&Column];
     const SOURCE: RecordSource;
+    /// The SQL column that holds the unique key of a record's code.
+    const CODE_KEY_COLUMN: &str;
     /// The typed values of a row.
     type Row<'table>;
     /// A validated record to write.
@@ -110,6 +114,7 @@ async fn build_plan<I: Importer>(
         params,
         header: &table.header,
         references: References::load(connection).await?,
+        padded_codes: PaddedCodes::load(connection, I::SOURCE.table, I::CODE_KEY_COLUMN).await?,
         errors,
         report: ImportReport::default(),
     };

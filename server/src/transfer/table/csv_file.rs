@@ -156,17 +156,24 @@ fn list_cells(record: &Record) -> Vec<PositionedCell> {
         Some(PositionedCell {
             row_number: record.row_number,
             column_index,
-            cell: convert_field(field.trim())?,
+            cell: convert_field(field)?,
         })
     });
     cells.collect()
 }
 
 fn convert_field(field: &str) -> Option<Cell> {
+    let field = strip_indented_quotes(field).unwrap_or(field).trim();
     if FORMULA_ERRORS.contains(&field) {
         return Some(Cell::FormulaError);
     }
     Cell::from_text(strip_text_marker(field).unwrap_or(field))
+}
+
+/// The parser keeps the quotes of a field that follows a space, as in `A-1, "Oil"`.
+fn strip_indented_quotes(field: &str) -> Option<&str> {
+    let text = field.strip_prefix(' ')?.trim();
+    text.strip_prefix('"')?.strip_suffix('"')
 }
 
 /// Exporters write `="007"`, `'007` or `'-1` to keep a spreadsheet from evaluating a value.

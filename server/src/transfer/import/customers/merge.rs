@@ -59,10 +59,15 @@ fn build_new_customer(
     row: &CustomerRow,
     context: &PlanContext,
 ) -> Result<NewCustomer, FieldErrors> {
-    if row.code.is_none() && row.email.is_none() {
-        let violation = Violation::new(FieldErrorCode::Required, "or email is required");
-        return Err(violation.into_field_errors(CUSTOMER_CODE.field));
-    }
+    let key_result = match (&row.code, &row.email) {
+        (Some(code), _) => context.padded_codes.check_new_code(code),
+        (None, Some(_)) => Ok(()),
+        (None, None) => Err(Violation::new(
+            FieldErrorCode::Required,
+            "or email is required",
+        )),
+    };
+    key_result.map_err(|violation| violation.into_field_errors(CUSTOMER_CODE.field))?;
     let mut errors = FieldErrors::default();
     let name = context.require_value(NAME, row.name.clone(), &mut errors);
     let company = context.require_value(COMPANY, row.company.clone(), &mut errors);

@@ -27,6 +27,7 @@ pub struct CustomerImporter;
 impl Importer for CustomerImporter {
     const COLUMNS: &[&Column] = row::COLUMNS;
     const SOURCE: RecordSource = CUSTOMERS;
+    const CODE_KEY_COLUMN: &str = "customer_code_key";
     type Row<'table> = CustomerRow<'table>;
     type Record = CustomerRecord;
 

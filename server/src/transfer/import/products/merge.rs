@@ -56,6 +56,10 @@ fn build_new_product(
     let Some(sku) = context.require_value(SKU, row.sku.clone(), &mut errors) else {
         return Err(errors);
     };
+    context
+        .padded_codes
+        .check_new_code(&sku)
+        .map_err(|violation| violation.into_field_errors(SKU.field))?;
     if let Some(parent) = &row.unresolved_parent {
         let rule = "must name a variable product in the file";
         let violation = build_value_violation(FieldErrorCode::NotFound, rule, parent);

@@ -27,6 +27,7 @@ pub struct ProductImporter;
 impl Importer for ProductImporter {
     const COLUMNS: &[&Column] = row::COLUMNS;
     const SOURCE: RecordSource = PRODUCTS;
+    const CODE_KEY_COLUMN: &str = "sku_key";
     type Row<'table> = ProductRow<'table>;
     type Record = NewProduct;
 
