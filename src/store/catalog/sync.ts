@@ -22,7 +22,7 @@ import {
 } from './slice';
 
 /** Small enough for a page to arrive within the request timeout on a slow connection. */
-const SYNC_PAGE_SIZE = 500;
+export const SYNC_PAGE_SIZE = 500;
 const INITIAL_CHECKPOINT = '1970-01-01T00:00:00.000000Z';
 
 /** Each function resolves once the catalog holds every change that was made before the call. */
