@@ -6,19 +6,19 @@ use std::path::Path;
 use anyhow::Context;
 use image::codecs::jpeg::JpegEncoder;
 use image::codecs::png::PngEncoder;
-use image::{DynamicImage, ImageFormat, ImageResult};
+use image::{ImageFormat, ImageResult};
 use tempfile::NamedTempFile;
 use tokio::sync::Semaphore;
 use tokio::task::spawn_blocking;
 
 use super::decoding::{DecodedImage, decode_image};
 use super::files::StagedFile;
+use super::thumbnails::create_thumbnail;
 use crate::error::ApiResult;
 use crate::http::{FILE_FIELD, create_temp_file};
 use crate::state::AppState;
 
 pub const MAX_IMAGE_BYTES: usize = 15 * 1024 * 1024;
-const THUMBNAIL_SIDE_PIXELS: u32 = 400;
 const JPEG_QUALITY: u8 = 85;
 const MAX_CONCURRENT_DECODES: usize = 2;
 
@@ -62,20 +62,6 @@ async fn process_upload<T: Send + 'static>(
         stage(&image, &data_directory)
     })
     .await?
-}
-
-/// Never scales up. An opaque thumbnail is a JPEG, which is several times smaller than a PNG.
-fn create_thumbnail(pixels: &DynamicImage) -> DecodedImage {
-    let longest_side = pixels.width().max(pixels.height());
-    let side = longest_side.min(THUMBNAIL_SIDE_PIXELS);
-    DecodedImage {
-        pixels: pixels.thumbnail(side, side),
-        format: if pixels.has_alpha() {
-            ImageFormat::Png
-        } else {
-            ImageFormat::Jpeg
-        },
-    }
 }
 
 fn stage_file(image: &DecodedImage, data_directory: &Path) -> ApiResult<StagedFile> {

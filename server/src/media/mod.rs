@@ -8,6 +8,7 @@ mod jpeg;
 pub mod positions;
 mod product_images;
 pub mod storage;
+mod thumbnails;
 pub mod upload_key;
 
 use utoipa_actix_web::service_config::ServiceConfig;

@@ -124,6 +124,22 @@ async fn keeps_transparency_in_the_image_and_the_thumbnail() {
 }
 
 #[tokio::test]
+async fn does_not_blend_transparent_pixels_into_thumbnail_colors() {
+    let get_pixel = |x, _| {
+        Rgba(if x % 2 == 0 {
+            [0; 4]
+        } else {
+            [250, 240, 200, 255]
+        })
+    };
+    let png = encode_image(RgbaImage::from_fn(800, 8, get_pixel), ImageFormat::Png);
+
+    let [_, thumbnail] = store_and_decode(&png).await;
+
+    assert_color(thumbnail.get_pixel(0, 0), [250, 240, 200]);
+}
+
+#[tokio::test]
 async fn gives_an_opaque_png_a_jpeg_thumbnail() {
     let png = encode_image(draw_image(8, 8).into_rgba8(), ImageFormat::Png);
 
