@@ -1,3 +1,4 @@
+use actix_files::NamedFile;
 use actix_web::web::{Data, Json, Path};
 use actix_web::{HttpResponse, delete, get, post};
 
@@ -10,7 +11,7 @@ use crate::brands::queries::BRANDS;
 use crate::database::{ListQuery, Page, PageParams};
 use crate::error::{ApiError, ApiResult};
 use crate::http::{MultipartBody, OptionalIdempotencyKey, QueryParams};
-use crate::media::files::{FileDirectory, FileReply};
+use crate::media::files::FileDirectory;
 use crate::media::upload_key::UploadKey;
 use crate::state::AppState;
 
@@ -77,7 +78,7 @@ pub async fn download_document(
     state: Data<AppState>,
     session: AuthSession,
     name: Path<String>,
-) -> ApiResult<FileReply> {
+) -> ApiResult<NamedFile> {
     let document_type = get_document_type(state.database.reader(), &name).await?;
     if let Account::Customer(customer) = &session.account
         && get_restricted_type(customer) == Some(document_type)
@@ -85,7 +86,7 @@ pub async fn download_document(
         return Err(ApiError::AccountPending);
     }
     FileDirectory::Documents
-        .serve_file(&state.config.data_directory, &name)
+        .open_file(&state.config.data_directory, &name)
         .await
 }
 

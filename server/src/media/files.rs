@@ -4,15 +4,11 @@ use std::io;
 use std::path::{Path, PathBuf};
 
 use actix_files::NamedFile;
-use actix_web::http::header::X_CONTENT_TYPE_OPTIONS;
-use actix_web::{CustomizeResponder, Responder};
 use tempfile::{NamedTempFile, TempPath};
 use tokio::task::spawn_blocking;
 use uuid::Uuid;
 
 use crate::error::{ApiError, ApiResult};
-
-pub type FileReply = CustomizeResponder<NamedFile>;
 
 #[derive(Clone, Copy)]
 pub enum FileDirectory {
@@ -32,7 +28,7 @@ impl FileDirectory {
 
     /// The content type follows the extension. A `name` that the server cannot have generated is
     /// a 404, so no request reaches a file outside the directory.
-    pub async fn serve_file(self, data_directory: &Path, name: &str) -> ApiResult<FileReply> {
+    pub async fn open_file(self, data_directory: &Path, name: &str) -> ApiResult<NamedFile> {
         if !is_generated_name(name) {
             return Err(ApiError::NotFound("file"));
         }
@@ -41,9 +37,7 @@ impl FileDirectory {
             Err(error) if error.kind() == io::ErrorKind::NotFound => {
                 Err(ApiError::NotFound("file"))
             }
-            result => Ok(result?
-                .customize()
-                .insert_header((X_CONTENT_TYPE_OPTIONS, "nosniff"))),
+            result => Ok(result?),
         }
     }
 }

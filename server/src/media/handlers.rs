@@ -1,10 +1,10 @@
 use actix_web::http::header::CACHE_CONTROL;
 use actix_web::web::{Data, Json, Path};
-use actix_web::{HttpResponse, delete, get, post, put};
+use actix_web::{HttpResponse, Responder, delete, get, post, put};
 use serde::Deserialize;
 use utoipa::ToSchema;
 
-use super::files::{FileDirectory, FileReply};
+use super::files::FileDirectory;
 use super::images::MAX_IMAGE_BYTES;
 use super::product_images::{add_image, delete_image, reorder_images};
 use super::upload_key::UploadKey;
@@ -28,11 +28,16 @@ pub struct ProductImageOrder {
 /// The content behind a name never changes.
 #[utoipa::path(tag = "media", responses((status = OK, content(("image/jpeg"), ("image/png")))))]
 #[get("/media/{name}")]
-pub async fn download_image(state: Data<AppState>, name: Path<String>) -> ApiResult<FileReply> {
-    let reply = FileDirectory::Media
-        .serve_file(&state.config.data_directory, &name)
+pub async fn download_image(
+    state: Data<AppState>,
+    name: Path<String>,
+) -> ApiResult<impl Responder> {
+    let file = FileDirectory::Media
+        .open_file(&state.config.data_directory, &name)
         .await?;
-    Ok(reply.insert_header((CACHE_CONTROL, IMMUTABLE_CACHE_CONTROL)))
+    Ok(file
+        .customize()
+        .insert_header((CACHE_CONTROL, IMMUTABLE_CACHE_CONTROL)))
 }
 
 /// Add an image to a product

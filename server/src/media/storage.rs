@@ -9,9 +9,11 @@ use std::io;
 use std::path::{Path, PathBuf};
 
 use tokio::fs;
+use tokio::task::spawn_blocking;
 
 use super::files::{FileDirectory, StagedFile};
-use crate::database::WriteTransaction;
+use crate::backup::remove_file_after_backup;
+use crate::database::{WriteTransaction, create_private_directory};
 use crate::error::ApiResult;
 use crate::http::TEMP_DIRECTORY_NAME;
 use crate::state::AppState;
@@ -80,7 +82,7 @@ impl FileChanges {
     }
 
     async fn create_markers(&self, names: &[String]) -> io::Result<()> {
-        fs::create_dir_all(&self.temp_directory).await?;
+        create_private_directory(&self.temp_directory)?;
         for name in names {
             fs::write(self.temp_directory.join(name), []).await?;
         }
@@ -92,7 +94,7 @@ impl FileChanges {
             return Ok(());
         }
         if !fs::try_exists(&self.directory).await? {
-            fs::create_dir(&self.directory).await?;
+            create_private_directory(&self.directory)?;
             sync_directory(&self.directory.join("..")).await?;
         }
         for file in self.added_files.drain(..) {
@@ -135,7 +137,9 @@ async fn sync_directory(path: &Path) -> io::Result<()> {
 
 /// Removes `path` if it exists. A failure only wastes disk space, so it is logged, not returned.
 async fn discard_file(path: &Path) {
-    if let Err(error) = fs::remove_file(path).await
+    let owned_path = path.to_owned();
+    let removal = spawn_blocking(move || remove_file_after_backup(&owned_path));
+    if let Ok(Err(error)) = removal.await
         && error.kind() != io::ErrorKind::NotFound
     {
         tracing::warn!(?path, %error, "cannot remove the file");

@@ -11,6 +11,7 @@ mod image_content;
 mod image_refusals;
 mod multipart;
 mod product_images;
+mod storage;
 mod uploads;
 
 use fixtures::*;
