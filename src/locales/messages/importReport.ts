@@ -62,6 +62,8 @@ export const importReport = defineMessages({
       unclosed_quote: 'A quotation mark opens and never closes. Close it or delete it.',
       converted_to_date:
         'A spreadsheet turned this into a date. Format the column as text and type it again.',
+      missing_leading_zeros:
+        'The store has this code with zeros in front, which spreadsheets drop. Format the column as text and type it again.',
       formula_error: 'The formula in this cell has no result. Fix it or type the value.',
       ambiguous_name:
         'Several categories have this name. Write its path in the heading, as in Drinks > Wine.',
@@ -143,6 +145,8 @@ export const importReport = defineMessages({
       unclosed_quote: 'Hay unas comillas que se abren y no se cierran. Ciérralas o quítalas.',
       converted_to_date:
         'La hoja de cálculo lo ha convertido en fecha. Da formato de texto a la columna y vuelve a escribirlo.',
+      missing_leading_zeros:
+        'En la tienda este código lleva ceros delante, que la hoja de cálculo ha quitado. Da formato de texto a la columna y vuelve a escribirlo.',
       formula_error: 'La fórmula de esta celda no da resultado. Corrígela o escribe el valor.',
       ambiguous_name:
         'Hay varias categorías con este nombre. Escribe su ruta en la cabecera, como Bebidas > Vino.',

@@ -58,7 +58,7 @@ export const products = defineMessages({
     saved: 'Producto guardado',
     emptyTitle: 'Aún no hay productos',
     emptyMessage: 'Toca Añadir para crear el primero, o escanea su código.',
-    importSpreadsheet: 'Importar una hoja de cálculo',
+    importSpreadsheet: 'Importar desde Excel',
     name: 'Nombre',
     sku: 'Referencia',
     ean: 'Código de barras EAN',

@@ -40,19 +40,17 @@ export const transfer = defineMessages({
     sending: 'Sending the file: %{percent}',
     processing: 'The store is reading the file…',
     guide: {
-      columnsLabel: 'Column headings, in any order',
-      columns: {
-        products:
-          'SKU, Name, Brand and Price. Optional: EAN, Categories, Stock, Units per case, “Rate: name”.',
+      title: 'Prepare a sheet like this',
+      format: 'Excel or CSV, with the columns in any order',
+      optionalColumns: {
+        products: 'Optional: EAN, Categories, Stock, Units per case, “Rate: name”.',
         customers:
-          'Code or Email, Name, Company and Zone. Optional: Phone, Tax ID, Address, Payment method, Rate, “Brand discount: name”, “Category discount: name”.',
+          'Optional: Email, Phone, Tax ID, Address, Payment method, Rate, “Brand discount: name”, “Category discount: name”. Email can replace Code.',
       },
-      matchingLabel: 'Already in the store',
       matching: {
         products: 'A row with a known SKU updates that product. Blank cells change nothing.',
         customers: 'A row with a known code or email updates that customer. Blank cells change nothing.',
       },
-      previewLabel: 'Preview',
       preview: 'You review the changes before anything is saved.',
     },
     chooseFile: 'Choose a file',
@@ -63,7 +61,6 @@ export const transfer = defineMessages({
     updateStockOff: 'Existing products keep today’s stock',
     defaultBrand: 'Brand for new products without one',
     noDefaultBrand: 'None',
-    noBrands: 'To choose one, first add it under Brands.',
     created: 'New',
     updated: 'Changed',
     unchanged: 'Unchanged',
@@ -71,7 +68,9 @@ export const transfer = defineMessages({
     newBrands: 'New brands',
     newCategories: 'New categories',
     newRates: 'New rates',
-    ignoredColumns: 'These columns are ignored',
+    ignoredColumns: { one: '1 column is ignored', other: '%{count} columns are ignored' },
+    errorRows: { one: 'Row %{number}', other: '%{count} rows' },
+    rowRanges: 'Rows %{ranges}',
     row: 'Row %{number}',
     blank: 'blank',
     showMore: 'Show more',
@@ -86,7 +85,7 @@ export const transfer = defineMessages({
     unconfirmedTitle: 'The store did not confirm the import',
     unconfirmedMessage: 'Check the file again. If it was imported, there will be nothing left to change.',
     refusedTitle: 'Nothing was imported',
-    refusedMessage: 'Fix the file, save it and choose it again.',
+    refusedMessage: 'If you edit the file, save it and choose it again.',
     toFix: 'To fix',
   },
   es: {
@@ -132,21 +131,19 @@ export const transfer = defineMessages({
     sending: 'Enviando el archivo: %{percent}',
     processing: 'La tienda está leyendo el archivo…',
     guide: {
-      columnsLabel: 'Cabeceras de columna, en cualquier orden',
-      columns: {
-        products:
-          'Referencia, Nombre, Marca y Precio. Opcionales: EAN, Categorías, Inventario, Unidades por caja, «Tarifa: nombre».',
+      title: 'Prepara una hoja como esta',
+      format: 'Excel o CSV, con las columnas en cualquier orden',
+      optionalColumns: {
+        products: 'Opcionales: EAN, Categorías, Inventario, Unidades por caja, «Tarifa: nombre».',
         customers:
-          'Código o Email, Nombre, Empresa y Zona. Opcionales: Teléfono, NIF, Dirección, Forma de pago, Tarifa, «Descuento marca: nombre», «Descuento categoría: nombre».',
+          'Opcionales: Email, Teléfono, NIF, Dirección, Forma de pago, Tarifa, «Descuento marca: nombre», «Descuento categoría: nombre». Email puede sustituir a Código.',
       },
-      matchingLabel: 'Si ya están en la tienda',
       matching: {
         products:
           'Una fila con una referencia conocida actualiza ese producto. Las celdas en blanco no cambian nada.',
         customers:
           'Una fila con un código o email conocido actualiza ese cliente. Las celdas en blanco no cambian nada.',
       },
-      previewLabel: 'Vista previa',
       preview: 'Revisas los cambios antes de guardar nada.',
     },
     chooseFile: 'Elegir un archivo',
@@ -154,10 +151,9 @@ export const transfer = defineMessages({
     previewHint: 'Vista previa: aún sin guardar',
     updateStock: 'Actualizar existencias',
     updateStockOn: 'Las cifras del archivo sustituyen a las actuales',
-    updateStockOff: 'Los productos que ya existen conservan las suyas',
+    updateStockOff: 'Se conservan las existencias actuales',
     defaultBrand: 'Marca para productos nuevos sin marca',
     noDefaultBrand: 'Ninguna',
-    noBrands: 'Para elegir una, añádela antes en Marcas.',
     created: 'Nuevos',
     updated: 'Con cambios',
     unchanged: 'Iguales',
@@ -165,7 +161,9 @@ export const transfer = defineMessages({
     newBrands: 'Marcas nuevas',
     newCategories: 'Categorías nuevas',
     newRates: 'Tarifas nuevas',
-    ignoredColumns: 'Estas columnas no se importan',
+    ignoredColumns: { one: '1 columna ignorada', other: '%{count} columnas ignoradas' },
+    errorRows: { one: 'Fila %{number}', other: '%{count} filas' },
+    rowRanges: 'Filas %{ranges}',
     row: 'Fila %{number}',
     blank: 'en blanco',
     showMore: 'Ver más',
@@ -180,7 +178,7 @@ export const transfer = defineMessages({
     unconfirmedTitle: 'La tienda no ha confirmado la importación',
     unconfirmedMessage: 'Vuelve a comprobar el archivo. Si se importó, no quedará nada que cambiar.',
     refusedTitle: 'No se ha importado nada',
-    refusedMessage: 'Corrige el archivo, guárdalo y vuelve a elegirlo.',
+    refusedMessage: 'Si corriges el archivo, guárdalo y vuelve a elegirlo.',
     toFix: 'Para corregir',
   },
 });

@@ -3,19 +3,28 @@ import { ListRow } from '../../components/lists/ListRow';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { useLocale } from '../../locales/LocaleProvider';
-import type { FieldError, Problem } from '../../services/api/schema';
+import type { Problem } from '../../services/api/schema';
+import { type ErrorGroup, formatRowRanges, groupErrors } from './errorGroups';
 import { describeColumn, describeImportError } from './importText';
 import { ReportSection } from './ReportSection';
 
 export function ImportErrors({ problem }: { problem: Problem }): ReactElement {
   const locale = useLocale();
   const { getText } = locale;
+  const { errors = [], errorCount } = problem;
 
-  function renderError(error: FieldError): ReactElement {
-    const row = error.rowNumber && getText('transfer.row', { number: error.rowNumber });
+  function renderGroup({ firstError, rowNumbers }: ErrorGroup): ReactElement {
+    const count = rowNumbers.length;
+    const rows =
+      firstError.rowNumber && getText('transfer.errorRows', { count, number: firstError.rowNumber });
     return (
-      <ListRow title={[row, describeColumn(error.field, locale)].filter(Boolean).join(' · ')}>
-        <Text color="secondaryText">{describeImportError(error, locale)}</Text>
+      <ListRow title={[rows, describeColumn(firstError.field, locale)].filter(Boolean).join(' · ')}>
+        <Text color="secondaryText">{describeImportError(firstError, locale)}</Text>
+        {count > 1 && (
+          <Text variant="caption" weight="semibold" color="mutedText">
+            {getText('transfer.rowRanges', { ranges: formatRowRanges(rowNumbers) })}
+          </Text>
+        )}
       </ListRow>
     );
   }
@@ -29,9 +38,10 @@ export function ImportErrors({ problem }: { problem: Problem }): ReactElement {
       />
       <ReportSection
         title={getText('transfer.toFix')}
-        rows={problem.errors ?? []}
-        totalCount={problem.errorCount}
-        renderRow={renderError}
+        rows={groupErrors(errors)}
+        listedCount={errors.length}
+        totalCount={errorCount}
+        renderRow={renderGroup}
       />
     </>
   );

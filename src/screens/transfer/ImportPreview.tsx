@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
 import { SummaryCard } from '../../components/layout/Card';
 import { ListRow } from '../../components/lists/ListRow';
 import { Notice } from '../../components/Notice';
@@ -8,6 +9,8 @@ import { useLocale } from '../../locales/LocaleProvider';
 import type { FieldChange, ImportReport } from '../../services/api/schema';
 import { describeColumn, describeValue } from './importText';
 import { ReportSection } from './ReportSection';
+
+const COLLAPSED_COLUMN_COUNT = 3;
 
 export function ImportCounts({ report }: { report: ImportReport }): ReactElement {
   const { getText, formatNumber } = useLocale();
@@ -42,6 +45,24 @@ function ChangeLine({ field, oldValue, newValue }: FieldChange): ReactElement {
   );
 }
 
+/** A WooCommerce export has dozens of ignored columns, so the list starts collapsed. */
+function IgnoredColumns({ names }: { names: string[] }): ReactElement {
+  const { getText } = useLocale();
+  const [isExpanded, setIsExpanded] = useState(names.length <= COLLAPSED_COLUMN_COUNT);
+  return (
+    <Notice
+      tone="warning"
+      title={getText('transfer.ignoredColumns', { count: names.length })}
+      message={isExpanded ? names.join(', ') : `${names.slice(0, COLLAPSED_COLUMN_COUNT).join(', ')}…`}
+      action={
+        !isExpanded && (
+          <Button variant="text" label={getText('common.view')} onPress={() => setIsExpanded(true)} />
+        )
+      }
+    />
+  );
+}
+
 export function ImportPreview({ report }: { report: ImportReport }): ReactElement {
   const { getText } = useLocale();
   const describeRow = ({ rowNumber, key }: { rowNumber: number; key?: string }): string =>
@@ -50,13 +71,7 @@ export function ImportPreview({ report }: { report: ImportReport }): ReactElemen
   return (
     <>
       <ImportCounts report={report} />
-      {report.ignoredColumns.length > 0 && (
-        <Notice
-          tone="warning"
-          title={getText('transfer.ignoredColumns')}
-          message={report.ignoredColumns.join(', ')}
-        />
-      )}
+      {report.ignoredColumns.length > 0 && <IgnoredColumns names={report.ignoredColumns} />}
       <ReportSection
         title={getText('transfer.updated')}
         rows={report.updated}

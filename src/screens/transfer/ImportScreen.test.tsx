@@ -80,9 +80,11 @@ describe('the import preview', () => {
   });
 
   it('lists the ignored columns', async () => {
-    await previewFile({ ...REPORT, ignoredColumns: ['Aisle', 'Notes'] });
+    await previewFile({ ...REPORT, ignoredColumns: ['Aisle', 'Shelf', 'Weight', 'Notes'] });
 
-    expect(screen.getByText('Aisle, Notes')).toBeOnTheScreen();
+    await pressButton('View');
+
+    expect(screen.getByText('Aisle, Shelf, Weight, Notes')).toBeOnTheScreen();
   });
 
   it('counts the rows that the store did not list', async () => {
@@ -130,6 +132,15 @@ describe('a refused file', () => {
 
     expect(screen.getByText(title)).toBeOnTheScreen();
     expect(screen.getByText(message)).toBeOnTheScreen();
+  });
+
+  it('lists once an error that several rows share', async () => {
+    queueErrors([2, 3, 4, 9].map((rowNumber) => ({ rowNumber, field: 'brand', code: 'required' })));
+
+    await pressButton('Choose a file');
+
+    expect(screen.getByText('4 rows · Brand')).toBeOnTheScreen();
+    expect(screen.getByText('Rows 2–4, 9')).toBeOnTheScreen();
   });
 });
 

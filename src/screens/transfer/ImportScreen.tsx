@@ -7,7 +7,6 @@ import { RowGroup } from '../../components/layout/Card';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { StateMessage } from '../../components/layout/StateMessage';
-import { DetailRow } from '../../components/lists/DetailRow';
 import { ListRow } from '../../components/lists/ListRow';
 import { Notice } from '../../components/Notice';
 import { WriteButton } from '../../components/WriteButton';
@@ -17,6 +16,7 @@ import type { StackScreenProps } from '../../navigation/types';
 import { useIsAdmin } from '../../queries/adminAccess';
 import { useSession } from '../../session/SessionProvider';
 import { ImportErrors } from './ImportErrors';
+import { ImportGuide } from './ImportGuide';
 import { ImportCounts, ImportPreview } from './ImportPreview';
 import { ProductImportOptions } from './ProductImportOptions';
 import { TransferGate } from './TransferGate';
@@ -94,25 +94,9 @@ export function ImportScreen({ route, navigation }: StackScreenProps<'Import'>):
               />
             </RowGroup>
           ) : (
-            <RowGroup>
-              <DetailRow
-                icon="table-headers-eye"
-                label={getText('transfer.guide.columnsLabel')}
-                value={getText(`transfer.guide.columns.${resource}`)}
-              />
-              <DetailRow
-                icon="swap-horizontal"
-                label={getText('transfer.guide.matchingLabel')}
-                value={getText(`transfer.guide.matching.${resource}`)}
-              />
-              <DetailRow
-                icon="eye-outline"
-                label={getText('transfer.guide.previewLabel')}
-                value={getText('transfer.guide.preview')}
-              />
-            </RowGroup>
+            <ImportGuide resource={resource} />
           )}
-          {resource === 'products' && (
+          {file && resource === 'products' && (
             <ProductImportOptions
               params={flow.params}
               onChange={flow.changeParams}

@@ -1,5 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
 import { SearchableSelectField } from '../../components/forms/PickerField';
 import { SwitchRow } from '../../components/forms/SwitchRow';
 import { RowGroup } from '../../components/layout/Card';
@@ -19,6 +21,7 @@ export function ProductImportOptions({
   onChange,
   isDisabled,
 }: ProductImportOptionsProps): ReactElement {
+  const navigation = useNavigation();
   const { getText } = useLocale();
   const brands = useAppSelector(selectBrands);
 
@@ -33,7 +36,6 @@ export function ProductImportOptions({
       />
       <SearchableSelectField
         label={getText('transfer.defaultBrand')}
-        hint={brands.length === 0 ? getText('transfer.noBrands') : undefined}
         options={[
           { value: undefined, label: getText('transfer.noDefaultBrand') },
           ...brands.map(({ id, name }) => ({ value: id, label: name })),
@@ -43,6 +45,15 @@ export function ProductImportOptions({
         isDisabled={isDisabled}
         style={styles.field}
       />
+      {brands.length === 0 && (
+        <Button
+          variant="text"
+          icon="plus"
+          label={getText('brands.new')}
+          isDisabled={isDisabled}
+          onPress={() => navigation.navigate('BrandEditor')}
+        />
+      )}
     </RowGroup>
   );
 }

@@ -13,7 +13,9 @@ const ROW_COUNT_STEP = 50;
 interface ReportSectionProps<T> {
   title: string;
   rows: readonly T[];
-  /** Greater than the length of `rows` if the store listed only the first ones. */
+  /** The number of items in `rows`, if a row can hold several. */
+  listedCount?: number;
+  /** Greater than `listedCount` if the store listed only the first ones. */
   totalCount?: number;
   renderRow: (row: T) => ReactElement;
 }
@@ -22,7 +24,8 @@ interface ReportSectionProps<T> {
 export function ReportSection<T>({
   title,
   rows,
-  totalCount = rows.length,
+  listedCount = rows.length,
+  totalCount = listedCount,
   renderRow,
 }: ReportSectionProps<T>): ReactElement | null {
   const { getText, formatNumber } = useLocale();
@@ -49,8 +52,8 @@ export function ReportSection<T>({
           />
         )}
       </RowGroup>
-      {!hasHiddenRows && totalCount > rows.length && (
-        <Hint text={getText('transfer.notListed', { number: formatNumber(totalCount - rows.length) })} />
+      {!hasHiddenRows && totalCount > listedCount && (
+        <Hint text={getText('transfer.notListed', { number: formatNumber(totalCount - listedCount) })} />
       )}
     </>
   );
