@@ -71,4 +71,6 @@ export function PhotoSourceButtons({
   ));
 }
 
-const styles = StyleSheet.create({ button: { flexGrow: 1, gap: 4, paddingHorizontal: 10 } });
+const styles = StyleSheet.create({
+  button: { flexGrow: 1, flexShrink: 1, flexBasis: 156, gap: 4, paddingHorizontal: 10 },
+});

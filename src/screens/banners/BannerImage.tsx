@@ -19,9 +19,7 @@ export function BannerImage({ uri }: { uri: string }): ReactElement {
 const useStyles = createThemedStyles(({ colors }) => ({
   frame: {
     width: '100%',
-    maxWidth: 480,
     aspectRatio: 2,
-    alignSelf: 'center',
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Column, Fill, Row } from '../../../components/layout/Stack';
 import { useConfirmation } from '../../../components/overlays/ConfirmationProvider';
@@ -14,6 +14,8 @@ import { EmptyPhotoTile, PhotoTile } from './PhotoTile';
 import { ReorderSheet } from './ReorderSheet';
 import type { Gallery, GalleryPhoto } from './useGallery';
 
+const SOURCE_BUTTON_MIN_WIDTH = 102;
+
 interface PhotoGalleryProps {
   gallery: Gallery;
   /** Set while the product is being saved. */
@@ -23,6 +25,7 @@ interface PhotoGalleryProps {
 
 export function PhotoGallery({ gallery, isLocked, onBusyChange }: PhotoGalleryProps): ReactElement {
   const { getText } = useLocale();
+  const { fontScale } = useWindowDimensions();
   const requestConfirmation = useConfirmation();
   const [viewedIndex, setViewedIndex] = useState<number | null>(null);
   const [isReordering, setIsReordering] = useState(false);
@@ -79,14 +82,14 @@ export function PhotoGallery({ gallery, isLocked, onBusyChange }: PhotoGalleryPr
           />
         ))}
         {remainingCount > 0 && (
-          <Column gap={6}>
+          <Row gap={6} style={[styles.sourceButtons, { flexBasis: SOURCE_BUTTON_MIN_WIDTH * fontScale }]}>
             <PhotoSourceButtons
               maxCount={remainingCount}
               isDisabled={isLocked}
               onPick={addPhotos}
               onBusyChange={onBusyChange}
             />
-          </Column>
+          </Row>
         )}
       </Row>
       {viewedIndex !== null && (
@@ -103,5 +106,6 @@ export function PhotoGallery({ gallery, isLocked, onBusyChange }: PhotoGalleryPr
 
 const styles = StyleSheet.create({
   tiles: { flexWrap: 'wrap' },
+  sourceButtons: { flexGrow: 1, flexWrap: 'wrap', maxWidth: 400 },
   reorderButton: { marginVertical: -10, marginRight: -8 },
 });
