@@ -1,7 +1,9 @@
 import type { UseMutationResult } from '@tanstack/react-query';
 import { useLocale } from '../locales/LocaleProvider';
 import { downloadStoreFile, type StoreFile } from '../services/api/download';
+import { hasErrorCode } from '../services/api/errors';
 import { useServices } from '../services/ServicesContext';
+import { refreshSession } from '../session/refreshSession';
 import { useSession } from '../session/SessionProvider';
 import { useAdminMutation } from './adminAccess';
 
@@ -16,6 +18,10 @@ export function useShareFileMutation(): UseMutationResult<void, Error, StoreFile
         await downloadStoreFile(services, session, file, language),
         file.mimeType,
       );
+    },
+    onError(error) {
+      // A download bypasses the API client, which is what signs out on a 401.
+      if (hasErrorCode(error, 'unauthorized')) void refreshSession(session);
     },
   });
 }

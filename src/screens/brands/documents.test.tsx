@@ -104,6 +104,16 @@ describe('a brand’s documents', () => {
     expect(screen.getByText('It is no longer in the store.')).toBeOnTheScreen();
   });
 
+  it('sign out if a download answers 401', async () => {
+    const { services, faults } = await openDocuments();
+    jest.spyOn(services.files, 'downloadFile').mockRejectedValue(new DownloadError('status 401', 401));
+    faults.addFault({ type: 'problem', status: 401, code: 'unauthorized', count: Infinity });
+
+    await pressButton('Open Spring catalogue');
+
+    expect(getButton('Sign in')).toBeOnTheScreen();
+  });
+
   it('are deleted after a confirmation', async () => {
     await openDocuments();
 
