@@ -27,7 +27,7 @@ async function createDevStore(binaryPath: string): Promise<void> {
 
   const server = await startServer(options);
   try {
-    await seedStore(server.url, logins.admin);
+    await seedStore(server.url, logins.admin, { includesMedia: true });
   } finally {
     await server.stop();
   }

@@ -7,8 +7,17 @@ import type { SeedContext } from './context';
 import { seedActiveCustomers } from './customers';
 import { seedMedia } from './media';
 
+interface SeedOptions {
+  /** Also uploads the pictures, banners and documents, which takes longer than the rest. */
+  includesMedia?: boolean;
+}
+
 /** Loads the sample wholesaler into an empty store through its API. `credentials` are an administrator's. */
-export async function seedStore(serverUrl: string, credentials: LoginRequest): Promise<void> {
+export async function seedStore(
+  serverUrl: string,
+  credentials: LoginRequest,
+  { includesMedia = false }: SeedOptions = {},
+): Promise<void> {
   const context: SeedContext = {
     serverUrl,
     client: await createSignedInClient(serverUrl, credentials),
@@ -24,7 +33,8 @@ export async function seedStore(serverUrl: string, credentials: LoginRequest): P
     },
   };
   await seedReferenceData(context);
-  await Promise.all([seedProducts(context).then(() => seedMedia(context)), seedActiveCustomers(context)]);
+  await Promise.all([seedProducts(context), seedActiveCustomers(context)]);
+  if (includesMedia) await seedMedia(context);
   await seedActivity(context);
   await markOlderNotificationsRead(context);
 }

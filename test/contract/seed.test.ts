@@ -27,17 +27,22 @@ describe('seedStore', () => {
     expect(await fetchNotificationSummary(store.admin)).toMatchObject({ unreadCount: 3 });
   });
 
-  it('uploads the pictures, banners and documents that the demo shows', async () => {
-    const [product] = (await fetchProductPage(store.admin, { scanned_code: 'VL-1020' })).items;
-
-    expect(product.images).toHaveLength(1);
-    expect(await fetchBanners(store.admin)).toHaveLength(3);
-    expect(await fetchDocuments(store.admin, product.brandId)).toHaveLength(2);
-  });
-
   it('leaves the stock that the demo shows', async () => {
     const { items } = await fetchProductPage(store.admin, { scanned_code: '8400000710206' });
 
     expect(items).toMatchObject([{ sku: 'VL-1020', stock: 146 }]);
+  });
+});
+
+describe('seedStore with media', () => {
+  const store = setUpStore(openServerStore);
+
+  it('uploads the pictures, banners and documents that the demo shows', async () => {
+    await seedStore(store.url, store.logins.admin, { includesMedia: true });
+
+    const [product] = (await fetchProductPage(store.admin, { scanned_code: 'VL-1020' })).items;
+    expect(product.images).toHaveLength(1);
+    expect(await fetchBanners(store.admin)).toHaveLength(3);
+    expect(await fetchDocuments(store.admin, product.brandId)).toHaveLength(2);
   });
 });
