@@ -93,21 +93,6 @@ impl ApiClient {
         self.with_token(session["token"].as_str().unwrap())
     }
 
-    pub async fn send_customer_login(&self, email: &str, password: &str) -> Reply {
-        let body = json!({ "email": email, "password": password });
-        self.post("/storefront/login", body).await
-    }
-
-    pub async fn request_password_reset(&self, email: &str) -> Reply {
-        let body = json!({ "email": email });
-        self.post("/storefront/password-reset", body).await
-    }
-
-    pub async fn confirm_password_reset(&self, email: &str, code: &str, password: &str) -> Reply {
-        let body = json!({ "email": email, "code": code, "password": password });
-        self.post("/storefront/password-reset/confirm", body).await
-    }
-
     pub async fn submit_storefront_order(&self, overrides: Value) -> Reply {
         let order = build_storefront_order(overrides);
         self.post_with_key("/storefront/orders", &generate_unique_text(), &order)

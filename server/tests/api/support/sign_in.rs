@@ -59,3 +59,21 @@ impl PendingSignIn {
         }
     }
 }
+
+/// A customer's requests.
+impl ApiClient {
+    pub async fn send_customer_login(&self, email: &str, password: &str) -> Reply {
+        let body = json!({ "email": email, "password": password });
+        self.post("/storefront/login", body).await
+    }
+
+    pub async fn request_password_reset(&self, email: &str) -> Reply {
+        let body = json!({ "email": email });
+        self.post("/storefront/password-reset", body).await
+    }
+
+    pub async fn confirm_password_reset(&self, email: &str, code: &str, password: &str) -> Reply {
+        let body = json!({ "email": email, "code": code, "password": password });
+        self.post("/storefront/password-reset/confirm", body).await
+    }
+}
