@@ -30,8 +30,14 @@ export function selectIsSubmitting(state: RootState, draftId: string): boolean {
   return state.drafts.submittingIds.includes(draftId);
 }
 
+/** Every product row looks its line up after each action. */
+const indexLines = weakMapMemoize(
+  (lines: DraftLine[]) => new Map(lines.map((line) => [line.productId, line])),
+);
+
 export function selectLine(state: RootState, draftId: string, product: Product): DraftLine | undefined {
-  const line = selectDraft(state, draftId)?.lines.find(({ productId }) => productId === product.id);
+  const draft = selectDraft(state, draftId);
+  const line = draft && indexLines(draft.lines).get(product.id);
   return line && isSameProduct(line, product) ? line : undefined;
 }
 
