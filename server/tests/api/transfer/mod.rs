@@ -3,6 +3,7 @@
 mod csv_files;
 mod customer_matching;
 mod customers;
+mod exports;
 mod limits;
 mod numbers;
 mod order_export;
