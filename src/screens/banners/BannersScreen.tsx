@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { AddButton } from '../../components/AddButton';
 import { QueryContent } from '../../components/layout/QueryContent';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
@@ -9,7 +10,6 @@ import { LastUpdated } from '../../components/lists/LastUpdated';
 import { RefreshFailedNotice } from '../../components/lists/RefreshFailedNotice';
 import { useErrorToast } from '../../components/overlays/useErrorToast';
 import { ReadOnlyNotice } from '../../components/ReadOnlyNotice';
-import { WriteButton } from '../../components/WriteButton';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { useLocale } from '../../locales/LocaleProvider';
@@ -64,10 +64,7 @@ export function BannersScreen(): ReactElement {
       title={getText('storeSettings.banners')}
       actions={
         isAdmin && (
-          <WriteButton
-            isCompact
-            icon="plus"
-            label={getText('common.add')}
+          <AddButton
             accessibilityLabel={getText('banners.add')}
             onPress={() => navigation.navigate('BannerEditor')}
           />

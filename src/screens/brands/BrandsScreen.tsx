@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useMemo, useState } from 'react';
+import { AddButton } from '../../components/AddButton';
 import { Avatar } from '../../components/Avatar';
 import { MenuBackButton } from '../../components/layout/BackButton';
 import { Screen } from '../../components/layout/Screen';
@@ -9,7 +10,6 @@ import { GroupedRow } from '../../components/lists/GroupedRow';
 import { ListRow } from '../../components/lists/ListRow';
 import { ReadOnlyNotice } from '../../components/ReadOnlyNotice';
 import { SearchField } from '../../components/SearchField';
-import { WriteButton } from '../../components/WriteButton';
 import { parseDecimal } from '../../domain/money';
 import { normalizeSearchText, searchRecords } from '../../domain/search';
 import { useLocale } from '../../locales/LocaleProvider';
@@ -57,10 +57,7 @@ export function BrandsScreen(): ReactElement {
       leading={<MenuBackButton />}
       actions={
         isAdmin && (
-          <WriteButton
-            isCompact
-            icon="plus"
-            label={getText('common.add')}
+          <AddButton
             accessibilityLabel={getText('brands.add')}
             onPress={() => navigation.navigate('BrandEditor')}
           />

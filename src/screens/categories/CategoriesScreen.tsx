@@ -1,5 +1,6 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { View } from 'react-native';
+import { AddButton } from '../../components/AddButton';
 import { Icon } from '../../components/Icon';
 import { MenuBackButton } from '../../components/layout/BackButton';
 import { Screen } from '../../components/layout/Screen';
@@ -7,7 +8,6 @@ import { StateMessage } from '../../components/layout/StateMessage';
 import { CatalogList } from '../../components/lists/CatalogList';
 import { GroupedRow } from '../../components/lists/GroupedRow';
 import { ListRow } from '../../components/lists/ListRow';
-import { WriteButton } from '../../components/WriteButton';
 import type { CategoryNode } from '../../domain/categoryTree';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { Category } from '../../services/api/schema';
@@ -71,15 +71,7 @@ export function CategoriesScreen(): ReactElement {
     <Screen
       title={getText('navigation.categories')}
       leading={<MenuBackButton />}
-      actions={
-        <WriteButton
-          isCompact
-          icon="plus"
-          label={getText('common.add')}
-          accessibilityLabel={getText('categories.add')}
-          onPress={() => setSheet({})}
-        />
-      }
+      actions={<AddButton accessibilityLabel={getText('categories.add')} onPress={() => setSheet({})} />}
     >
       <CatalogList
         data={tree}

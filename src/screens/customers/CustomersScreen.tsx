@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
+import { AddButton } from '../../components/AddButton';
 import { CustomerRow } from '../../components/CustomerRow';
 import { FilterChips } from '../../components/FilterChips';
 import { Screen } from '../../components/layout/Screen';
@@ -9,7 +10,6 @@ import { GroupedRow } from '../../components/lists/GroupedRow';
 import { NotificationBell } from '../../components/NotificationBell';
 import type { Option } from '../../components/Option';
 import { SearchField } from '../../components/SearchField';
-import { WriteButton } from '../../components/WriteButton';
 import { searchRecords } from '../../domain/search';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { TabScreenProps } from '../../navigation/types';
@@ -44,10 +44,7 @@ export function CustomersScreen({
       leading={null}
       actions={
         <>
-          <WriteButton
-            isCompact
-            icon="plus"
-            label={getText('common.add')}
+          <AddButton
             accessibilityLabel={getText('customers.addCustomer')}
             onPress={() => navigation.navigate('CustomerEditor')}
           />

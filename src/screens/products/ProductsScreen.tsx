@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
+import { AddButton } from '../../components/AddButton';
 import { BrandFilter } from '../../components/BrandFilter';
 import { Button } from '../../components/Button';
 import { FilterChips } from '../../components/FilterChips';
@@ -79,10 +80,7 @@ export function ProductsScreen(): ReactElement {
       leading={null}
       actions={
         <>
-          <WriteButton
-            isCompact
-            icon="plus"
-            label={getText('common.add')}
+          <AddButton
             accessibilityLabel={getText('products.add')}
             onPress={() => navigation.navigate('ProductEditor')}
           />
