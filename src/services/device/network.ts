@@ -5,12 +5,36 @@ export interface NetworkMonitor {
   subscribe: (listener: (isConnected: boolean) => void) => () => void;
 }
 
+const OFFLINE_POLL_INTERVAL_MS = 3_000;
+
 export const deviceNetwork: NetworkMonitor = {
   subscribe(listener) {
+    let isSubscribed = true;
+    let lastState: NetworkState = {};
+    let pollTimer: ReturnType<typeof setTimeout> | undefined;
+
     // isInternetReachable is ignored, since a store can be on the local network.
-    const reportState = (state: NetworkState): void => listener(state.isConnected !== false);
-    getNetworkStateAsync().then(reportState, () => listener(true));
+    function reportState({ type, isConnected = true }: NetworkState): void {
+      if (!isSubscribed) return;
+      // Android also emits an event for each change of the signal strength.
+      if (type !== lastState.type || isConnected !== lastState.isConnected) listener(isConnected);
+      lastState = { type, isConnected };
+
+      // Android blocks the network of a background app, and emits no event when it unblocks it.
+      clearTimeout(pollTimer);
+      if (!isConnected) pollTimer = setTimeout(pollState, OFFLINE_POLL_INTERVAL_MS);
+    }
+
+    function pollState(): void {
+      getNetworkStateAsync().then(reportState, () => reportState({ isConnected: true }));
+    }
+
+    pollState();
     const subscription = addNetworkStateListener(reportState);
-    return () => subscription.remove();
+    return () => {
+      isSubscribed = false;
+      clearTimeout(pollTimer);
+      subscription.remove();
+    };
   },
 };
