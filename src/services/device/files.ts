@@ -47,7 +47,7 @@ const CACHE_DIRECTORY_NAMES = [DOWNLOAD_DIRECTORY_NAME, 'DocumentPicker', 'Image
 
 /** expo-file-system reports the HTTP status only in the text of its error. */
 function convertToDownloadError(error: unknown): DownloadError {
-  const status = /response has status:? (\d{3})/.exec(String(error))?.[1];
+  const status = /\bHTTP (\d{3})\b/.exec(String(error))?.[1];
   return new DownloadError(String(error), status === undefined ? null : Number(status));
 }
 
@@ -70,7 +70,9 @@ export const deviceFiles: Files = {
     try {
       // The demo's files are already on the device.
       if (url.startsWith('file:')) await new File(url).copy(file, { overwrite: true });
-      else await File.downloadFileAsync(url, file, { ...options, idempotent: true });
+      // A task waits 60 s for a reply. On Android, File.downloadFileAsync waits only 10 s.
+      else
+        await File.createDownloadTask(url, file, { ...options, sessionType: 'foreground' }).downloadAsync();
     } catch (error) {
       throw convertToDownloadError(error);
     }

@@ -21,23 +21,25 @@ const IOS_MARGINS_POINTS = { top: 40, right: 40, bottom: 40, left: 40 };
 /** By default Android's WebView scales text by the system font size. */
 const ANDROID_TEXT_ZOOM_PERCENT = 100;
 
+/** expo-print writes its own copy of each PDF to this directory, under a random name. */
 function getPdfDirectory(): Directory {
-  return new Directory(Paths.cache, 'shared-pdfs');
+  return new Directory(Paths.cache, 'Print');
 }
 
 export const devicePdfSharing: PdfSharing = {
   async sharePdf({ html, fileName }) {
-    const { uri } = await printToFileAsync({
+    // Expo Go on Android denies access to the printed file, so the content is returned instead.
+    const { base64 = '' } = await printToFileAsync({
       html,
+      base64: true,
       ...A4_SIZE_POINTS,
       margins: IOS_MARGINS_POINTS,
       textZoom: ANDROID_TEXT_ZOOM_PERCENT,
     });
     const directory = getPdfDirectory();
     directory.create({ idempotent: true });
-    // expo-print gives the file a random name.
     const namedFile = new File(directory, fileName);
-    await new File(uri).move(namedFile, { overwrite: true });
+    namedFile.write(base64, { encoding: 'base64' });
     await shareAsync(namedFile.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
   },
 
