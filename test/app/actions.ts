@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 
 /** A render can start an effect whose result starts another. This many rounds cover the longest chain. */
 const FLUSH_ROUND_COUNT = 5;
@@ -40,6 +41,10 @@ export async function fillField(label: string | RegExp, text: string) {
 export async function selectOption(label: string, optionName: string) {
   await pressButton(new RegExp(`^${label}(:|$)`));
   await pressControl('menuitem', optionName);
+}
+
+export function pressAndroidBackButton() {
+  return runExternalEvent(() => DeviceEventEmitter.emit('hardwareBackPress'));
 }
 
 export function advanceClock(durationMs: number) {

@@ -1,7 +1,16 @@
-import { createContext, forwardRef, type ReactElement, useContext, useMemo } from 'react';
+import {
+  createContext,
+  forwardRef,
+  type ReactElement,
+  useCallback,
+  useContext,
+  useMemo,
+  useRef,
+} from 'react';
 import { Pressable, type PressableProps, type View } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
-import { Dropdown, type DropdownInputProps } from 'react-native-paper-dropdown';
+import { Dropdown, type DropdownInputProps, type DropdownRef } from 'react-native-paper-dropdown';
+import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
 import { radii } from '../../theme/metrics';
 import { createThemedStyles, useAppTheme } from '../../theme/theme';
 import { Icon } from '../Icon';
@@ -46,6 +55,12 @@ function DropdownValue({ selectedLabel, placeholder }: DropdownInputProps): Reac
   );
 }
 
+/** Paper's menu closes on the Android back button, but lets the event go on to close the screen. */
+function MenuBackHandler({ onPress }: { onPress: () => void }): null {
+  useAndroidBackButton(onPress);
+  return null;
+}
+
 /** A dropdown for a short list. Use `OptionSheet` for a long one. */
 export function SelectField<T>({
   options,
@@ -56,6 +71,11 @@ export function SelectField<T>({
 }: SelectFieldProps<T>): ReactElement {
   const styles = useStyles();
   const theme = useAppTheme();
+  const dropdownRef = useRef<DropdownRef>(null);
+  const renderMenuHeader = useCallback(
+    () => <MenuBackHandler onPress={() => dropdownRef.current?.blur()} />,
+    [],
+  );
   // Paper's menu drops a tap that arrives while it animates, which it also does on mount.
   const menuTheme = useMemo(() => ({ ...theme, animation: { scale: 0 } }), [theme]);
   // Dropdown takes only non-empty strings as values, so it is given each option's index.
@@ -71,13 +91,14 @@ export function SelectField<T>({
       <FieldContext value={{ ...field, valueLabel: options[selectedIndex]?.label }}>
         <ThemeProvider theme={menuTheme}>
           <Dropdown
+            ref={dropdownRef}
             menuContentStyle={styles.menu}
             options={options.map(({ label }, index) => ({ label, value: String(index) }))}
             value={String(selectedIndex)}
             onSelect={handleSelect}
             placeholder={placeholder}
             disabled={field.isDisabled}
-            hideMenuHeader
+            CustomMenuHeader={renderMenuHeader}
             statusBarHeight={0}
             Touchable={DropdownButton}
             CustomDropdownInput={DropdownValue}

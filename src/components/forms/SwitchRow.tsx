@@ -25,7 +25,10 @@ export function SwitchRow({
       title={title}
       subtitle={subtitle}
       leading={icon && <Icon name={icon} />}
-      trailing={<Switch aria-label={title} value={value} onValueChange={onChange} disabled={isDisabled} />}
+      // The native Switch ignores aria-label.
+      trailing={
+        <Switch accessibilityLabel={title} value={value} onValueChange={onChange} disabled={isDisabled} />
+      }
     />
   );
 }

@@ -23,6 +23,33 @@ interface OptionSheetProps<T> {
   onClose: () => void;
 }
 
+interface SearchableOptionsProps<T> {
+  options: readonly Option<T>[];
+  renderOption: (option: Option<T>) => ReactElement;
+}
+
+function SearchableOptions<T>({ options, renderOption }: SearchableOptionsProps<T>): ReactElement {
+  const { getText } = useLocale();
+  const [query, setQuery] = useState('');
+  const searchableOptions = useMemo(
+    () => options.map((option) => ({ ...option, searchText: normalizeSearchText(option.label) })),
+    [options],
+  );
+
+  return (
+    <>
+      <SearchField placeholder={getText('common.search')} value={query} onChange={setQuery} />
+      <VirtualList
+        data={searchRecords(searchableOptions, query)}
+        filterKey={query}
+        keyExtractor={(option) => String(option.value)}
+        renderItem={({ item }) => renderOption(item)}
+        ListEmptyComponent={NoMatchesMessage}
+      />
+    </>
+  );
+}
+
 /** Picks one of any number of options. A long list gets a search field. */
 export function OptionSheet<T>({
   title,
@@ -31,13 +58,6 @@ export function OptionSheet<T>({
   onSelect,
   onClose,
 }: OptionSheetProps<T>): ReactElement {
-  const { getText } = useLocale();
-  const [query, setQuery] = useState('');
-  const searchableOptions = useMemo(
-    () => options.map((option) => ({ ...option, searchText: normalizeSearchText(option.label) })),
-    [options],
-  );
-
   function renderOption(option: Option<T>): ReactElement {
     const isSelected = option.value === value;
     const selectOption = (): void => {
@@ -71,14 +91,7 @@ export function OptionSheet<T>({
   }
   return (
     <Sheet title={title} onClose={onClose} hasList>
-      <SearchField placeholder={getText('common.search')} value={query} onChange={setQuery} />
-      <VirtualList
-        data={searchRecords(searchableOptions, query)}
-        filterKey={query}
-        keyExtractor={(option) => String(option.value)}
-        renderItem={({ item }) => renderOption(item)}
-        ListEmptyComponent={NoMatchesMessage}
-      />
+      <SearchableOptions options={options} renderOption={renderOption} />
     </Sheet>
   );
 }

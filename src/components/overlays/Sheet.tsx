@@ -1,6 +1,6 @@
-import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { Keyboard, ScrollView, View } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { useLocale } from '../../locales/LocaleProvider';
 import { PAGE_PADDING, radii } from '../../theme/metrics';
@@ -9,6 +9,7 @@ import { IconButton } from '../IconButton';
 import { Fill, Row } from '../layout/Stack';
 import { useBottomInset } from '../layout/useBottomInset';
 import { Text } from '../Text';
+import { Overlay } from './Overlay';
 
 interface SheetProps {
   title: string;
@@ -59,37 +60,34 @@ function SheetContent({ title, onClose, footer, hasList, children }: SheetProps)
 /** A modal that is open while it is mounted: at the bottom of a phone, in the middle of a tablet. */
 export function Sheet(props: SheetProps): ReactElement {
   const styles = useStyles();
-  const { getText } = useLocale();
   const isTablet = useIsTablet();
-  useEffect(() => Keyboard.dismiss(), []);
+  const { top: topInset } = useSafeAreaInsets();
 
+  // Not Paper's Modal: on iOS it splits the container's style over two views, which collapses a list.
   return (
-    <Portal>
-      <Modal
-        visible
-        onDismiss={props.onClose}
-        overlayAccessibilityLabel={getText('common.dismiss')}
-        style={!isTablet && styles.bottomAnchor}
-        contentContainerStyle={[styles.container, props.hasList && styles.fill]}
-      >
+    <Overlay onClose={props.onClose}>
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={props.onClose}
+        style={[StyleSheet.absoluteFill, styles.backdrop]}
+      />
+      <View style={[styles.frame, isTablet && styles.centered, { marginTop: topInset }]}>
         <SheetContent {...props} />
-      </Modal>
-    </Portal>
+      </View>
+    </Overlay>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  bottomAnchor: { justifyContent: 'flex-end', marginBottom: 0 },
-  container: {
+  backdrop: { backgroundColor: colors.backdrop },
+  frame: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  centered: { justifyContent: 'center' },
+  fill: { flex: 1 },
+  sheet: {
     width: '100%',
     maxWidth: 520,
     maxHeight: '90%',
-    alignSelf: 'center',
-    shadowColor: 'transparent',
-  },
-  fill: { flex: 1 },
-  sheet: {
-    flexShrink: 1,
     overflow: 'hidden',
     borderTopLeftRadius: radii.largeCard,
     borderTopRightRadius: radii.largeCard,

@@ -9,7 +9,7 @@ interface TypeCodeSheetProps {
   onClose: () => void;
 }
 
-export function TypeCodeSheet({ onSubmit, onClose }: TypeCodeSheetProps): ReactElement {
+function CodeForm({ onSubmit, onClose }: TypeCodeSheetProps): ReactElement {
   const { getText } = useLocale();
   const [code, setCode] = useState('');
 
@@ -19,13 +19,7 @@ export function TypeCodeSheet({ onSubmit, onClose }: TypeCodeSheetProps): ReactE
   }
 
   return (
-    <Sheet
-      title={getText('scanner.typeCode')}
-      onClose={onClose}
-      footer={
-        <Button label={getText('scanner.useCode')} isDisabled={code.trim() === ''} onPress={submitCode} />
-      }
-    >
+    <>
       <TextField
         label={getText('scanner.codeLabel')}
         value={code}
@@ -35,6 +29,16 @@ export function TypeCodeSheet({ onSubmit, onClose }: TypeCodeSheetProps): ReactE
         autoCapitalize="characters"
         autoCorrect={false}
       />
+      <Button label={getText('scanner.useCode')} isDisabled={code.trim() === ''} onPress={submitCode} />
+    </>
+  );
+}
+
+export function TypeCodeSheet(props: TypeCodeSheetProps): ReactElement {
+  const { getText } = useLocale();
+  return (
+    <Sheet title={getText('scanner.typeCode')} onClose={props.onClose}>
+      <CodeForm {...props} />
     </Sheet>
   );
 }

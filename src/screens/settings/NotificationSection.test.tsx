@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import {
   advanceClock,
   flushPendingWork,
@@ -52,7 +52,8 @@ describe('the toggles', () => {
 
     await turnOffSwitch('New customers');
 
-    expect(screen.getByRole('switch', { name: 'New customers' })).toBeChecked();
+    // toBeChecked does not recognize Android's switch.
+    expect(screen.getByLabelText('New customers')).toHaveProp(Platform.OS === 'ios' ? 'value' : 'on', true);
   });
 });
 
