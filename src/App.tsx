@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { createDemoServices } from './demo/createDemoServices';
@@ -8,6 +7,7 @@ import type { AppServices } from './services/AppServices';
 import { ServicesContext } from './services/ServicesContext';
 import { AuthGate } from './shell/AuthGate';
 import { ErrorBoundary } from './shell/ErrorBoundary';
+import { WindowFrame } from './shell/WindowFrame';
 import { ThemeProvider } from './theme/ThemeProvider';
 
 export function App({ services }: { services: AppServices }): ReactElement {
@@ -17,8 +17,8 @@ export function App({ services }: { services: AppServices }): ReactElement {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
-        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-          <ThemeProvider>
+        <ThemeProvider>
+          <WindowFrame>
             <LocaleProvider services={services}>
               <ServicesContext value={demoServices ?? services}>
                 <ErrorBoundary>
@@ -30,11 +30,9 @@ export function App({ services }: { services: AppServices }): ReactElement {
                 </ErrorBoundary>
               </ServicesContext>
             </LocaleProvider>
-          </ThemeProvider>
-        </KeyboardAvoidingView>
+          </WindowFrame>
+        </ThemeProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );
 }
-
-const styles = StyleSheet.create({ fill: { flex: 1 } });

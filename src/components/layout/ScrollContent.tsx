@@ -1,5 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useScrollToFocusedInput } from '../../hooks/useScrollToFocusedInput';
 import { PAGE_PADDING } from '../../theme/metrics';
 import { useRefreshControl } from '../lists/useRefreshControl';
 
@@ -11,8 +12,12 @@ interface ScrollContentProps {
 /** The padded, scrolling body of a detail screen or a form. */
 export function ScrollContent({ children, onRefresh }: ScrollContentProps): ReactElement {
   const refreshControl = useRefreshControl(onRefresh);
+  const scrollViewRef = useRef<ScrollView>(null);
+  useScrollToFocusedInput(() => scrollViewRef.current);
+
   return (
     <ScrollView
+      ref={scrollViewRef}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       contentContainerStyle={styles.content}

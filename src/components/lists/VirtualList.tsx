@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
+import { useScrollToFocusedInput } from '../../hooks/useScrollToFocusedInput';
 import { PAGE_PADDING } from '../../theme/metrics';
 import { useRefreshControl } from './useRefreshControl';
 
@@ -16,6 +17,7 @@ const CONTENT_POSITION = { disabled: true };
 export function VirtualList<T>({ onRefresh, filterKey, ...props }: VirtualListProps<T>): ReactElement {
   const listRef = useRef<FlashListRef<T>>(null);
   const refreshControl = useRefreshControl(onRefresh);
+  useScrollToFocusedInput(() => listRef.current?.getNativeScrollRef());
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });

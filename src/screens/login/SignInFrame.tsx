@@ -1,10 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { IconButton } from '../../components/IconButton';
 import { Fill } from '../../components/layout/Stack';
 import { Logo } from '../../components/Logo';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
+import { useScrollToFocusedInput } from '../../hooks/useScrollToFocusedInput';
 import { useLocale } from '../../locales/LocaleProvider';
 import { PAGE_PADDING } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
@@ -20,6 +21,9 @@ export function SignInFrame({ onBack, children }: SignInFrameProps): ReactElemen
   const { getText } = useLocale();
   const isShortWindow = useIsShortWindow();
 
+  const scrollViewRef = useRef<ScrollView>(null);
+  useScrollToFocusedInput(() => scrollViewRef.current);
+
   return (
     <SafeAreaView style={styles.screen}>
       <Fill>
@@ -27,6 +31,7 @@ export function SignInFrame({ onBack, children }: SignInFrameProps): ReactElemen
           <IconButton icon="arrow-left" label={getText('common.back')} onPress={onBack} style={styles.back} />
         )}
         <ScrollView
+          ref={scrollViewRef}
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
           contentContainerStyle={styles.content}

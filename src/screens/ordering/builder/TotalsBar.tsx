@@ -8,6 +8,7 @@ import { Text } from '../../../components/Text';
 import type { PricedDraft } from '../../../domain/draftPricing';
 import { findSubmitBlocker } from '../../../domain/submitBlocker';
 import { useIsKeyboardVisible } from '../../../hooks/useIsKeyboardVisible';
+import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
 import { useLocale } from '../../../locales/LocaleProvider';
 import { BrandMinimumBar } from '../shared/BrandMinimumBar';
 import { DraftNotices } from '../shared/DraftNotices';
@@ -20,6 +21,8 @@ export function TotalsBar({ pricedDraft }: { pricedDraft: PricedDraft }): ReactE
   const navigation = useNavigation();
   const { getText, formatMoney } = useLocale();
   const isKeyboardVisible = useIsKeyboardVisible();
+  // Above a small phone's keyboard, a bar would take the space of the row that is being edited.
+  const hasSpaceForBars = !(useIsShortWindow() && isKeyboardVisible);
   const disabledReason = useDisabledReason(pricedDraft);
   const { isSubmitting, submitOrder } = useSubmitDraft(pricedDraft);
   const isReasonInBars = findSubmitBlocker(pricedDraft)?.type === 'belowMinimum';
@@ -30,7 +33,7 @@ export function TotalsBar({ pricedDraft }: { pricedDraft: PricedDraft }): ReactE
   return (
     <>
       {!isKeyboardVisible && <DraftNotices pricedDraft={pricedDraft} />}
-      {totals.brands.length > 0 && (
+      {hasSpaceForBars && totals.brands.length > 0 && (
         <ScrollView
           persistentScrollbar
           style={isKeyboardVisible ? styles.singleBar : styles.bars}
