@@ -108,6 +108,14 @@ describe('quantities', () => {
     expect(getTotal()).toHaveTextContent(/€240\.00/);
   });
 
+  it('stops selecting the quantity once typing has begun', async () => {
+    expect(getQuantityField()).toHaveProp('selectTextOnFocus', true);
+
+    await fillField('Quantity of Product 1', '1');
+
+    expect(getQuantityField()).toHaveProp('selectTextOnFocus', false);
+  });
+
   it('keeps the old quantity when a barcode is typed into the field', async () => {
     const barcode = '8412345000010';
 

@@ -63,7 +63,9 @@ export function QuantityStepper({ draftId, product, qty }: QuantityStepperProps)
         onBlur={() => setLastInput(null)}
         keyboardType="number-pad"
         returnKeyType="done"
-        selectTextOnFocus
+        inputAccessoryViewButtonLabel={getText('common.done')}
+        // Android also selects the text when the input widens, so the fifth digit would replace the first four.
+        selectTextOnFocus={input === null}
         maxFontSizeMultiplier={1.15}
         style={[styles.input, text.length > MAX_FULL_SIZE_DIGIT_COUNT && styles.longInput]}
       />
