@@ -11,10 +11,14 @@ export function useCameraPermission(): CameraPermission {
   const [permission, setPermission] = useState<CameraPermission>('asking');
 
   useEffect(() => {
-    barcodeCamera.requestPermission().then(
-      (isGranted) => setPermission(isGranted ? 'granted' : 'denied'),
-      () => setPermission('denied'),
-    );
+    // On Android a request pauses the activity even if the permission is already granted.
+    barcodeCamera
+      .hasPermission()
+      .then((isGranted) => isGranted || barcodeCamera.requestPermission())
+      .then(
+        (isGranted) => setPermission(isGranted ? 'granted' : 'denied'),
+        () => setPermission('denied'),
+      );
   }, [barcodeCamera]);
 
   useEffect(() => {

@@ -74,6 +74,16 @@ describe('the order scanner', () => {
     expect(Linking.openSettings).toHaveBeenCalledTimes(1);
   });
 
+  it('does not request a permission that is already granted', async () => {
+    const { services } = await launchSignedIn();
+    const requestSpy = jest.spyOn(services.barcodeCamera, 'requestPermission');
+    await startOrder();
+
+    await pressButton('Scan');
+
+    expect(requestSpy).not.toHaveBeenCalled();
+  });
+
   it('takes a typed code if the camera is denied', async () => {
     await openScanner({ isPermissionGranted: false });
 
