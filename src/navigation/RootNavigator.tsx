@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { useNeedsPortrait } from '../hooks/useIsTablet';
 import { BannerEditorScreen } from '../screens/banners/BannerEditorScreen';
 import { BannersScreen } from '../screens/banners/BannersScreen';
 import { BrandEditorScreen } from '../screens/brands/BrandEditorScreen';
@@ -35,12 +36,13 @@ const Stack = createNativeStackNavigator<StackParamList>();
 
 export function RootNavigator(): ReactElement {
   const { dark, colors } = useAppTheme();
+  const orientation = useNeedsPortrait() ? 'portrait_up' : 'default';
   const theme = { ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background: colors.background } };
 
   return (
     <NavigationContainer ref={navigationRef} theme={theme}>
       <Stack.Navigator
-        screenOptions={{ headerShown: false }}
+        screenOptions={{ headerShown: false, orientation }}
         layout={({ state, children }) => <SideMenuLayout state={state}>{children}</SideMenuLayout>}
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />
