@@ -8,6 +8,8 @@ import { canRunBackgroundTask, registerBackgroundTask } from './backgroundTask';
 import type { NotificationAccess, SystemNotifications } from './SystemNotifications';
 
 const IS_ANDROID = Platform.OS === 'android';
+/** Expo Go rejects every call about channels. */
+const HAS_CHANNELS = IS_ANDROID && !isRunningInExpoGo();
 
 async function getPermission(): Promise<NotificationAccess['permission']> {
   // Android 13 reports "denied" before the first prompt, so `canAskAgain` decides.
@@ -17,7 +19,7 @@ async function getPermission(): Promise<NotificationAccess['permission']> {
 }
 
 async function getMutedChannels(): Promise<NotificationKind[]> {
-  const channels = IS_ANDROID ? await Notifications.getNotificationChannelsAsync() : [];
+  const channels = HAS_CHANNELS ? await Notifications.getNotificationChannelsAsync() : [];
   return NOTIFICATION_KINDS.filter((kind) =>
     channels.some(({ id, importance }) => id === kind && importance === Notifications.AndroidImportance.NONE),
   );
@@ -41,7 +43,7 @@ export const deviceNotifications: SystemNotifications = {
   },
 
   async configureChannels(names) {
-    if (!IS_ANDROID) return;
+    if (!HAS_CHANNELS) return;
     const importance = Notifications.AndroidImportance.HIGH;
     await Promise.all(
       NOTIFICATION_KINDS.map((kind) =>
