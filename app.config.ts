@@ -29,7 +29,14 @@ const config: ExpoConfig = {
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND_COLOR },
     allowBackup: false,
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW', 'android.permission.READ_MEDIA_IMAGES'],
+    // The photo camera needs WRITE_EXTERNAL_STORAGE up to Android 9,
+    // and expo-screen-capture needs DETECT_SCREEN_CAPTURE.
+    blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_MEDIA_IMAGES',
+    ],
   },
   plugins: [
     ['expo-build-properties', { android: { usesCleartextTraffic: false } }],
