@@ -1,9 +1,8 @@
 import { Image } from 'expo-image';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, useEffect, useState } from 'react';
-import { BackHandler, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { Portal } from 'react-native-paper';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLocale } from '../../locales/LocaleProvider';
@@ -11,6 +10,7 @@ import { PAGE_PADDING, radii } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
 import { IconButton } from '../IconButton';
 import { Row } from '../layout/Stack';
+import { Overlay } from '../overlays/Overlay';
 import { Text } from '../Text';
 import { useViewerGestures } from './useViewerGestures';
 
@@ -60,9 +60,7 @@ function ViewerContent({ uris, initialIndex, onClose }: PhotoViewerProps): React
   return (
     <View
       role="dialog"
-      aria-modal
       aria-label={getText('photos.viewer')}
-      onAccessibilityEscape={onClose}
       style={[StyleSheet.absoluteFill, styles.viewer]}
     >
       <StatusBar style="light" />
@@ -107,21 +105,10 @@ function ViewerContent({ uris, initialIndex, onClose }: PhotoViewerProps): React
 
 /** Shows photos full screen while it is mounted. */
 export function PhotoViewer(props: PhotoViewerProps): ReactElement {
-  const { onClose } = props;
-
-  useEffect(() => Keyboard.dismiss(), []);
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
-
   return (
-    <Portal>
+    <Overlay onClose={props.onClose}>
       <ViewerContent {...props} />
-    </Portal>
+    </Overlay>
   );
 }
 
