@@ -1,9 +1,10 @@
-import { type ReactElement, type ReactNode, useCallback, useState } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useEffect, useState } from 'react';
 import { useLocale } from '../../locales/LocaleProvider';
 import { createRequiredContext } from '../../utils/createRequiredContext';
 import { Button } from '../Button';
 import { Text } from '../Text';
 import { Sheet } from './Sheet';
+import { hideToast } from './toast';
 
 export interface Confirmation {
   title: string;
@@ -25,10 +26,14 @@ export { useConfirmation };
 export function ConfirmationProvider({ children }: { children: ReactNode }): ReactElement {
   const { getText } = useLocale();
   const [pending, setPending] = useState<PendingConfirmation | null>(null);
-  const requestConfirmation = useCallback<RequestConfirmation>(
-    (confirmation) => new Promise((resolve) => setPending({ ...confirmation, resolve })),
-    [],
-  );
+  const requestConfirmation = useCallback<RequestConfirmation>((confirmation) => {
+    // A toast would cover the buttons.
+    hideToast();
+    return new Promise((resolve) => setPending({ ...confirmation, resolve }));
+  }, []);
+
+  // Declines a confirmation that another replaces. One that is already answered ignores the call.
+  useEffect(() => () => pending?.resolve(false), [pending]);
 
   function resolvePending(isConfirmed: boolean): void {
     pending?.resolve(isConfirmed);
