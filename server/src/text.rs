@@ -4,6 +4,9 @@ use unicode_normalization::UnicodeNormalization;
 
 /// Removes accents and case. The app applies the same steps, so both find the same records.
 pub fn normalize_search_text(text: &str) -> String {
+    if text.is_ascii() {
+        return text.to_ascii_lowercase();
+    }
     text.nfd()
         .filter(|character| !('\u{300}'..='\u{36f}').contains(character))
         .collect::<String>()
@@ -19,8 +22,11 @@ pub fn build_search_text(fields: &[Option<&str>]) -> String {
 /// Builds a `*_key` column: equal for texts that differ only in case, in surrounding whitespace,
 /// or in a no-break space where the other has a space.
 pub fn build_unique_key(text: &str) -> String {
-    let text = text.trim().replace('\u{a0}', " ");
-    text.to_lowercase().nfc().collect()
+    let text = text.trim().to_lowercase();
+    if text.is_ascii() {
+        return text;
+    }
+    text.replace('\u{a0}', " ").nfc().collect()
 }
 
 /// Replaces each run of whitespace, line breaks included, with one space. Keeps U+00A0.

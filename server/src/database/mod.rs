@@ -28,6 +28,8 @@ use crate::time::Clock;
 
 pub const DATABASE_FILE_NAME: &str = "granel.db";
 const READ_CONNECTION_COUNT: u32 = 4;
+/// Holds the pages that a large import changes, which would otherwise be written several times.
+const WRITE_CACHE_KIB: u32 = 64 * 1024;
 const CHANGE_CHANNEL_CAPACITY: usize = 1_024;
 
 #[derive(Clone)]
@@ -65,6 +67,7 @@ impl Database {
             .clone()
             .journal_mode(SqliteJournalMode::Wal)
             .synchronous(SqliteSynchronous::Full)
+            .pragma("cache_size", format!("-{WRITE_CACHE_KIB}"))
             .foreign_keys(true);
         let write_pool = build_pool(1, write_options);
         apply_migrations(&write_pool, &path).await?;

@@ -5,6 +5,7 @@ pub mod models;
 pub mod queries;
 pub mod requests;
 pub mod service;
+pub mod writes;
 
 use utoipa_actix_web::service_config::ServiceConfig;
 

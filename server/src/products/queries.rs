@@ -1,15 +1,13 @@
-use serde_json::{Value, json};
+use serde_json::Value;
 use sqlx::types::Json;
 use sqlx::{SqliteConnection, SqliteExecutor};
 
 use super::models::Product;
 use super::requests::{NewProduct, ProductFilter};
 use crate::barcode::{extract_gtin, pad_to_gtin};
-use crate::database::{
-    ChangedResource, ListQuery, Page, PageParams, RecordSource, SortOrder, WriteTransaction,
-};
+use crate::database::{ChangedResource, ListQuery, Page, PageParams, RecordSource, SortOrder};
 use crate::error::ApiResult;
-use crate::text::{build_search_text, build_unique_key, normalize_search_text};
+use crate::text::build_unique_key;
 use crate::validation::{FieldErrors, Violation};
 
 pub const PRODUCTS: RecordSource = RecordSource {
@@ -109,85 +107,4 @@ pub async fn check_constraints(
         errors.add_violation(&field, violation);
     }
     Ok(())
-}
-
-/// Inserts or updates validated `(id, product)` pairs, in five statements for any number of them.
-pub async fn upsert_products(
-    transaction: &mut WriteTransaction,
-    products: &[(i64, NewProduct)],
-) -> ApiResult<()> {
-    let rows_json = products
-        .iter()
-        .map(|(id, product)| build_row(*id, product))
-        .collect::<Value>()
-        .to_string();
-    sqlx::query(
-        "INSERT INTO products (id, name, sku, sku_key, ean, gtin, brand_id, price_cents, stock,
-             units_per_case, status, sort_name, search_text, updated_at)
-         SELECT value ->> 'id', value ->> 'name', value ->> 'sku', value ->> 'sku_key',
-             value ->> 'ean', value ->> 'gtin', value ->> 'brand_id', value ->> 'price_cents',
-             value ->> 'stock', value ->> 'units_per_case', value ->> 'status',
-             value ->> 'sort_name', value ->> 'search_text', ?
-         FROM jsonb_each(?) WHERE TRUE
-         ON CONFLICT (id) DO UPDATE SET name = excluded.name, sku = excluded.sku,
-             sku_key = excluded.sku_key, ean = excluded.ean, gtin = excluded.gtin,
-             brand_id = excluded.brand_id, price_cents = excluded.price_cents,
-             stock = excluded.stock, units_per_case = excluded.units_per_case,
-             status = excluded.status, sort_name = excluded.sort_name,
-             search_text = excluded.search_text, updated_at = excluded.updated_at",
-    )
-    .bind(transaction.updated_at())
-    .bind(&rows_json)
-    .execute(transaction.connection())
-    .await?;
-    replace_child_rows(transaction, &rows_json).await?;
-    transaction.mark_changed(ChangedResource::Products);
-    Ok(())
-}
-
-async fn replace_child_rows(transaction: &mut WriteTransaction, rows_json: &str) -> ApiResult<()> {
-    for statement in [
-        "DELETE FROM product_categories
-         WHERE product_id IN (SELECT value ->> 'id' FROM jsonb_each(?))",
-        "INSERT INTO product_categories (product_id, position, category_id)
-         SELECT product.value ->> 'id', category.key, category.value
-         FROM jsonb_each(?) AS product, jsonb_each(product.value, '$.category_ids') AS category",
-        "DELETE FROM product_rate_prices
-         WHERE product_id IN (SELECT value ->> 'id' FROM jsonb_each(?))",
-        "INSERT INTO product_rate_prices (product_id, rate_id, price_cents)
-         SELECT product.value ->> 'id', rate.value ->> 'rate_id', rate.value ->> 'price_cents'
-         FROM jsonb_each(?) AS product, jsonb_each(product.value, '$.rate_prices') AS rate",
-    ] {
-        sqlx::query(statement)
-            .bind(rows_json)
-            .execute(transaction.connection())
-            .await?;
-    }
-    Ok(())
-}
-
-fn build_row(id: i64, product: &NewProduct) -> Value {
-    let ean = product.ean.as_deref();
-    let rate_prices: Value = product
-        .rate_prices
-        .iter()
-        .map(|rate| json!({ "rate_id": rate.rate_id, "price_cents": rate.price.cents() }))
-        .collect();
-    json!({
-        "id": id,
-        "name": product.name,
-        "sku": product.sku,
-        "sku_key": build_unique_key(&product.sku),
-        "ean": ean,
-        "gtin": ean.map(pad_to_gtin),
-        "brand_id": product.brand_id,
-        "price_cents": product.price.cents(),
-        "stock": product.stock,
-        "units_per_case": product.units_per_case,
-        "status": product.status,
-        "sort_name": normalize_search_text(&product.name),
-        "search_text": build_search_text(&[Some(&product.name), Some(&product.sku), ean]),
-        "category_ids": product.category_ids,
-        "rate_prices": rate_prices,
-    })
 }

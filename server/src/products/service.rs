@@ -1,6 +1,7 @@
 use super::models::Product;
 use super::queries::{self, PRODUCTS};
 use super::requests::NewProduct;
+use super::writes::upsert_products;
 use crate::database::WriteTransaction;
 use crate::error::ApiResult;
 
@@ -17,6 +18,6 @@ pub async fn save_product(
     let mut errors = product.validate_fields();
     queries::check_constraints(transaction.connection(), id, &product, &mut errors).await?;
     errors.into_result()?;
-    queries::upsert_products(transaction, &[(id, product)]).await?;
+    upsert_products(transaction, &[(id, product)]).await?;
     PRODUCTS.get_record(transaction.connection(), id).await
 }

@@ -1,5 +1,5 @@
 use chrono::TimeDelta;
-use granel_server::products::queries::upsert_products;
+use granel_server::products::writes::upsert_products;
 use rand::rngs::StdRng;
 use rand::{RngExt, SeedableRng};
 use serde_json::{Value, json};

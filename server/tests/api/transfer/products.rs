@@ -63,6 +63,25 @@ async fn reports_old_and_new_values() {
 }
 
 #[tokio::test]
+async fn stores_a_change_to_any_single_column() {
+    let shop = create_shop().await;
+
+    for (heading, text, expected) in [
+        ("Name", "Oil", json!({ "name": "Oil" })),
+        ("EAN", "8412345000010", json!({ "ean": "8412345000010" })),
+        ("Brand", "Ría", json!({ "brandId": 2 })),
+        ("Categories", "Food", json!({ "categoryIds": [1] })),
+        ("Units per case", "6", json!({ "unitsPerCase": 6 })),
+        ("Published", "0", json!({ "status": "draft" })),
+    ] {
+        let file = format!("SKU,{heading}\nOIL-1,{text}");
+        shop.admin.import_products(file).await.expect_status(200);
+
+        assert_fields(&shop.admin.get_record("/products", 1).await, expected);
+    }
+}
+
+#[tokio::test]
 async fn changes_nothing_when_a_file_is_imported_twice() {
     let server = spawn_test_server().await;
     let file = format!("{ENGLISH_HEADER}\n{TUNA_ROW}");
