@@ -76,13 +76,14 @@ export function useActivateCustomerMutation(customerId: number): UseMutationResu
   });
 }
 
-/** The API replaces the whole list, so the changes run in sequence, each on the result of the previous one. */
+/** The API replaces the whole list, so the changes run in sequence, each on the store's current list. */
 export function useZoneChangeMutation(customerId: number): UseMutationResult<Customer, Error, ZoneChange> {
   const session = useSession();
   return useMutation({
     mutationKey: customerKeys.zoneChange(customerId),
     scope: { id: customerKeys.zoneChange(customerId).join() },
-    mutationFn(change) {
+    async mutationFn(change) {
+      await session.syncCustomers();
       const savedZones = selectCustomer(session.store.getState(), customerId)?.allowedZones ?? [];
       return updateCustomer(session.client, customerId, {
         allowedZones: applyZoneChange(savedZones, change),

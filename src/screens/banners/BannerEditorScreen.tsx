@@ -90,7 +90,7 @@ function BannerEditor({ banners, bannerId }: { banners: Banner[]; bannerId?: num
               title: getText('banners.deleteTitle'),
               message: getText('banners.deleteMessage'),
             }}
-            onDelete={() => deleteMutation.mutateAsync(banner.id).then(closeEditor)}
+            onDelete={() => deleteMutation.mutateAsync(banner.id).then(() => closeEditor())}
           />
         )
       }

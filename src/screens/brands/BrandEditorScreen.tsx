@@ -21,7 +21,7 @@ import { useLocale } from '../../locales/LocaleProvider';
 import type { StackScreenProps } from '../../navigation/types';
 import { useIsAdmin } from '../../queries/adminAccess';
 import { useReferenceMutation } from '../../queries/referenceData';
-import { createBrand, deleteBrand, updateBrand } from '../../services/api/brands';
+import { createBrand, deleteBrand, fetchBrands, updateBrand } from '../../services/api/brands';
 import { selectBrandsById } from '../../store/catalog/selectors';
 import { useAppSelector } from '../../store/hooks';
 import {
@@ -53,11 +53,11 @@ export function BrandEditorScreen({ route }: StackScreenProps<'BrandEditor'>): R
   const { isDirty, isSubmitting } = form.formState;
   const closeEditor = useUnsavedChangesGuard(isDirty);
   const deleteMutation = useReferenceMutation(deleteBrand);
-  const saveMutation = useReferenceMutation((client, values: BrandFormValues) =>
-    brand
-      ? updateBrand(client, brand.id, buildBrandPatch(brand, initialValues, values))
-      : createBrand(client, convertToNewBrand(values)),
-  );
+  const saveMutation = useReferenceMutation(async (client, values: BrandFormValues) => {
+    if (!brand) return createBrand(client, convertToNewBrand(values));
+    const currentBrand = (await fetchBrands(client)).find(({ id }) => id === brand.id) ?? brand;
+    return updateBrand(client, brand.id, buildBrandPatch(currentBrand, initialValues, values));
+  });
   const { submitForm, submitError } = useFormSubmit(form, async (values) => {
     const { name } = await saveMutation.mutateAsync(values);
     showToast({ title: getText('brands.saved'), message: name });
@@ -80,7 +80,7 @@ export function BrandEditorScreen({ route }: StackScreenProps<'BrandEditor'>): R
               message: getText('brands.deleteMessage'),
             }}
             inUseMessage={getText('brands.inUse')}
-            onDelete={() => deleteMutation.mutateAsync(brand.id).then(closeEditor)}
+            onDelete={() => deleteMutation.mutateAsync(brand.id).then(() => closeEditor())}
           />
         )
       }

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { fillField, pressButton } from '../../../test/app/actions';
+import { advanceClock, fillField, pressButton, runExternalEvent } from '../../../test/app/actions';
 import { openMenuScreen } from '../../../test/app/catalog';
 import { buildAccount, buildBrand } from '../../../test/builders';
+import { navigationRef } from '../../navigation/actions';
 
 describe('a brand', () => {
   it('is created with a blank zone unset and an explicit 0 set', async () => {
@@ -28,6 +29,32 @@ describe('a brand', () => {
     await pressButton('Save changes');
 
     expect(store.data.brands[0].minByZone).toEqual({ peninsula: '90.00', baleares: '200.00' });
+  });
+
+  it('keeps a zone minimum that a colleague has just set', async () => {
+    const { store } = await openMenuScreen('Brands');
+    await pressButton(/^Valdeluna/);
+    await fillField('Canary Islands', '300');
+    store.data.brands[0].minByZone = { baleares: '200.00' };
+
+    await pressButton('Save changes');
+
+    expect(store.data.brands[0].minByZone).toEqual({ baleares: '200.00', canarias: '300.00' });
+  });
+
+  it('does not close a screen that was opened during its slow save', async () => {
+    const { faults } = await openMenuScreen('Brands');
+    await pressButton('Add brand');
+    await fillField('Name', 'Mar de Brea');
+    faults.addFault({ method: 'POST', path: '/brands', type: 'delay', delayMs: 5_000 });
+    await pressButton('Create brand');
+
+    await runExternalEvent(() => navigationRef.navigate('Inbox'));
+    await advanceClock(5_000);
+    expect(navigationRef.getCurrentRoute().name).toBe('Inbox');
+    await pressButton('Back');
+
+    expect(navigationRef.getCurrentRoute().name).toBe('Brands');
   });
 
   it('counts as saved if the sync after the write fails', async () => {

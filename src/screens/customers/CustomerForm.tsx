@@ -1,5 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { SaveFooter } from '../../components/forms/SaveFooter';
 import { useFormSubmit } from '../../components/forms/useFormSubmit';
@@ -36,25 +36,18 @@ export function CustomerForm({
   onSaved,
 }: CustomerFormProps): ReactElement {
   const { getText } = useLocale();
-  const [savedCustomer, setSavedCustomer] = useState<Customer>();
   const form = useForm<CustomerFormValues>({
     resolver: yupResolver(customerSchema),
     defaultValues: buildFormValues(initialCustomer),
   });
   const { isDirty, isSubmitting } = form.formState;
-  useUnsavedChangesGuard(isDirty && !savedCustomer);
-
-  const finishSave = useEffectEvent((customer: Customer) => {
+  const closeEditor = useUnsavedChangesGuard(isDirty);
+  const { submitForm, submitError } = useFormSubmit(form, async (values) => {
+    const customer = await onSubmit(buildCustomerRequest(values));
+    if (!customer) return;
     showToast({ title: getText('customers.saved') });
-    onSaved(customer);
+    closeEditor(() => onSaved(customer));
   });
-  useEffect(() => {
-    if (savedCustomer) finishSave(savedCustomer);
-  }, [savedCustomer]);
-
-  const { submitForm, submitError } = useFormSubmit(form, (values) =>
-    onSubmit(buildCustomerRequest(values)).then(setSavedCustomer),
-  );
 
   return (
     <Screen
