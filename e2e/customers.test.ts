@@ -15,7 +15,10 @@ async function findCustomers({ client }, search) {
   return (await client.get('/customers', { params: { search } })).data.items;
 }
 
-test('an activated customer is listed as active and gets the approval', async ({ app, store }) => {
+test('acceptance check 7: an activated customer is listed as active and gets the approval', async ({
+  app,
+  store,
+}) => {
   await openCustomer(app, 'La Despensa de Inés');
 
   await getButton(app, 'Activate').click();

@@ -20,7 +20,10 @@ async function postCustomerMessages(store, bodies) {
   for (const body of bodies) await answerTicket(customerClient, id, body);
 }
 
-test('a ticket has the reply and the closed status after a restart', async ({ app, store }) => {
+test('acceptance check 10: the reply and the closed status remain after a restart', async ({
+  app,
+  store,
+}) => {
   await openThread(app);
 
   await app.getByLabel('Reply to Brais Quintela').fill('Three new jars leave today.');

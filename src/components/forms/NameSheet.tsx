@@ -3,9 +3,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { object } from 'yup';
 import { useLocale } from '../../locales/LocaleProvider';
-import { ErrorNotice } from '../ErrorNotice';
 import { ButtonRow } from '../layout/ButtonRow';
 import { Sheet } from '../overlays/Sheet';
+import { SheetWriteNotice } from '../overlays/SheetWriteNotice';
 import { type Deletion, useDeletion } from '../overlays/useDeletion';
 import { WriteButton } from '../WriteButton';
 import { buildNameSchema } from './fieldSchemas';
@@ -24,6 +24,8 @@ interface NameSheetProps {
   deletion?: Deletion;
   /** Further fields. */
   children?: ReactNode;
+  /** Set while one of the further fields has an unsaved change. */
+  hasOtherChanges?: boolean;
 }
 
 /** Creates or edits a record that is little more than a name. */
@@ -34,12 +36,13 @@ export function NameSheet({
   onClose,
   deletion,
   children,
+  hasOtherChanges = false,
 }: NameSheetProps): ReactElement {
   const { getText } = useLocale();
   const form = useForm({ resolver: yupResolver(nameFormSchema), defaultValues: { name: initialName } });
   const { submitForm, submitError } = useFormSubmit(form, ({ name }) => onSave(name.trim()).then(onClose));
   const { isDeleting, requestDeletion } = useDeletion();
-  const requestClose = useGuardedClose(form.formState.isDirty, onClose);
+  const requestClose = useGuardedClose(form.formState.isDirty || hasOtherChanges, onClose);
 
   return (
     <Sheet
@@ -47,7 +50,7 @@ export function NameSheet({
       onClose={requestClose}
       footer={
         <>
-          <ErrorNotice error={submitError} />
+          <SheetWriteNotice error={submitError} />
           <ButtonRow>
             {deletion && (
               <WriteButton

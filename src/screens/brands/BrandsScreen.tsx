@@ -11,13 +11,15 @@ import { ListRow } from '../../components/lists/ListRow';
 import { ReadOnlyNotice } from '../../components/ReadOnlyNotice';
 import { SearchField } from '../../components/SearchField';
 import { parseDecimal } from '../../domain/money';
-import { normalizeSearchText, searchRecords } from '../../domain/search';
+import { useSearchResults } from '../../hooks/useSearchResults';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useIsAdmin } from '../../queries/adminAccess';
 import type { Brand } from '../../services/api/schema';
 import { selectBrands, selectProducts } from '../../store/catalog/selectors';
 import { useAppSelector } from '../../store/hooks';
 import { countOccurrences } from '../../utils/countOccurrences';
+
+const getBrandName = ({ name }: Brand): string => name;
 
 export function BrandsScreen(): ReactElement {
   const navigation = useNavigation();
@@ -27,11 +29,7 @@ export function BrandsScreen(): ReactElement {
   const products = useAppSelector(selectProducts);
   const [query, setQuery] = useState('');
   const productCounts = useMemo(() => countOccurrences(products.map(({ brandId }) => brandId)), [products]);
-  const searchableBrands = useMemo(
-    () => brands.map((brand) => ({ ...brand, searchText: normalizeSearchText(brand.name) })),
-    [brands],
-  );
-  const matches = searchRecords(searchableBrands, query);
+  const matches = useSearchResults(brands, getBrandName, query);
 
   function renderBrand({ item: brand, index }: { item: Brand; index: number }): ReactElement {
     const minimumCents = parseDecimal(brand.minOrder);

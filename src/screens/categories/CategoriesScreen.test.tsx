@@ -27,6 +27,26 @@ describe('a category', () => {
     expect(getButton(/^Red/)).toBeOnTheScreen();
   });
 
+  it('is found by search, with its path', async () => {
+    await openCategories();
+
+    await fillField('Category name', 'wine');
+
+    expect(getButton(/^Drinks › Wine/)).toBeOnTheScreen();
+    expect(screen.queryByText('Pantry')).toBeNull();
+  });
+
+  it('asks before an unsaved move is discarded', async () => {
+    await openCategories();
+    await pressButton(/^Wine/);
+    await pressButton('Inside: Drinks');
+    await pressControl('radio', 'Pantry');
+
+    await pressButton('Close');
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
   it('is renamed and moved', async () => {
     const { store } = await openCategories();
     await pressButton(/^Wine/);

@@ -4,11 +4,13 @@ import { AddButton } from '../../components/AddButton';
 import { Icon } from '../../components/Icon';
 import { MenuBackButton } from '../../components/layout/BackButton';
 import { Screen } from '../../components/layout/Screen';
-import { StateMessage } from '../../components/layout/StateMessage';
+import { NoMatchesMessage, StateMessage } from '../../components/layout/StateMessage';
 import { CatalogList } from '../../components/lists/CatalogList';
 import { GroupedRow } from '../../components/lists/GroupedRow';
 import { ListRow } from '../../components/lists/ListRow';
-import type { CategoryNode } from '../../domain/categoryTree';
+import { SearchField } from '../../components/SearchField';
+import { type CategoryNode, formatCategoryPath } from '../../domain/categoryTree';
+import { useSearchResults } from '../../hooks/useSearchResults';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { Category } from '../../services/api/schema';
 import { selectCategoryTree, selectProducts } from '../../store/catalog/selectors';
@@ -28,6 +30,9 @@ export function CategoriesScreen(): ReactElement {
     [products],
   );
   const childCounts = useMemo(() => countOccurrences(tree.map(({ category }) => category.parentId)), [tree]);
+  const [query, setQuery] = useState('');
+  const matches = useSearchResults(tree, formatCategoryPath, query);
+  const isSearching = query.trim() !== '';
   const [sheet, setSheet] = useState<{ category?: Category } | null>(null);
 
   function describeContents({ id }: Category): string {
@@ -40,21 +45,17 @@ export function CategoriesScreen(): ReactElement {
     return parts.filter(Boolean).join(' · ') || getText('categories.unused');
   }
 
-  function renderNode({
-    item: { category, ancestors },
-    index,
-  }: {
-    item: CategoryNode;
-    index: number;
-  }): ReactElement {
+  function renderNode({ item: node, index }: { item: CategoryNode; index: number }): ReactElement {
+    const { category, ancestors } = node;
+    const indentDepth = isSearching ? 0 : Math.min(ancestors.length, MAX_INDENT_DEPTH);
     return (
-      <GroupedRow index={index} rowCount={tree.length}>
+      <GroupedRow index={index} rowCount={matches.length}>
         <ListRow
-          title={category.name}
+          title={isSearching ? formatCategoryPath(node) : category.name}
           subtitle={describeContents(category)}
           leading={
-            <View style={{ marginLeft: Math.min(ancestors.length, MAX_INDENT_DEPTH) * INDENT_WIDTH }}>
-              {ancestors.length === 0 ? (
+            <View style={{ marginLeft: indentDepth * INDENT_WIDTH }}>
+              {indentDepth === 0 ? (
                 <Icon name="shape-outline" />
               ) : (
                 <Icon name="subdirectory-arrow-right" color="outline" />
@@ -73,16 +74,24 @@ export function CategoriesScreen(): ReactElement {
       leading={<MenuBackButton />}
       actions={<AddButton accessibilityLabel={getText('categories.add')} onPress={() => setSheet({})} />}
     >
+      {tree.length > 0 && (
+        <SearchField placeholder={getText('categories.search')} value={query} onChange={setQuery} />
+      )}
       <CatalogList
-        data={tree}
+        data={matches}
+        filterKey={query}
         keyExtractor={({ category }) => String(category.id)}
         renderItem={renderNode}
         ListEmptyComponent={
-          <StateMessage
-            icon="shape-outline"
-            title={getText('categories.emptyTitle')}
-            message={getText('categories.emptyMessage')}
-          />
+          tree.length > 0 ? (
+            <NoMatchesMessage />
+          ) : (
+            <StateMessage
+              icon="shape-outline"
+              title={getText('categories.emptyTitle')}
+              message={getText('categories.emptyMessage')}
+            />
+          )
         }
       />
       {sheet && <CategorySheet category={sheet.category} onClose={() => setSheet(null)} />}

@@ -20,7 +20,8 @@ interface CategorySheetProps {
 export function CategorySheet({ category, onSave, onClose }: CategorySheetProps): ReactElement {
   const { getText } = useLocale();
   const tree = useAppSelector(selectCategoryTree);
-  const [parentId, setParentId] = useState(category?.parentId ?? null);
+  const initialParentId = category?.parentId ?? null;
+  const [parentId, setParentId] = useState(initialParentId);
   const saveMutation = useReferenceMutation((client, fields: NewCategory) =>
     category
       ? updateCategory(client, category.id, pickChangedFields<NewCategory>(category, fields))
@@ -36,6 +37,7 @@ export function CategorySheet({ category, onSave, onClose }: CategorySheetProps)
     <NameSheet
       title={getText(category ? 'categories.edit' : 'categories.new')}
       initialName={category?.name}
+      hasOtherChanges={parentId !== initialParentId}
       onSave={(name) => saveMutation.mutateAsync({ name, parentId }).then(onSave)}
       onClose={onClose}
       deletion={

@@ -11,7 +11,7 @@ import {
 import { launchToCustomerDetail, listPatchBodies } from '../../../test/app/customers';
 import { launchSignedIn } from '../../../test/app/launch';
 import { buildCustomer, buildOrder, buildRate, buildSettings } from '../../../test/builders';
-import { allocateTimestamp } from '../../demo/records';
+import { allocateTimestamp, updateRecord } from '../../demo/records';
 import { navigationRef } from '../../navigation/actions';
 
 function openCustomerById(customerId) {
@@ -38,6 +38,15 @@ describe('a customer', () => {
 
     expect(getButton(/^Order #1/)).toBeOnTheScreen();
     expect(screen.queryByText('Order #2')).toBeNull();
+  });
+
+  it('lists older orders on request', async () => {
+    await launchToCustomerDetail({ orders: [1, 2, 3, 4, 5, 6].map((id) => buildOrder({ id })) });
+    expect(screen.getAllByText(/^Order #/)).toHaveLength(5);
+
+    await pressButton('Show more');
+
+    expect(screen.getAllByText(/^Order #/)).toHaveLength(6);
   });
 
   it('starts an order at the brand picker', async () => {
@@ -95,6 +104,15 @@ describe('the allowed zones', () => {
     await advanceClock(2_000);
 
     expect(store.data.customers[0].allowedZones).toEqual(['peninsula', 'canarias']);
+  });
+
+  it('keep a zone that a colleague has just allowed', async () => {
+    const { store } = await launchToCustomerDetail();
+    updateRecord(store.data, store.data.customers[0], { allowedZones: ['baleares'] });
+
+    await pressControl('checkbox', 'Peninsula');
+
+    expect(store.data.customers[0].allowedZones).toEqual(['peninsula', 'baleares']);
   });
 
   it('undo a tap that the store refuses', async () => {

@@ -29,7 +29,7 @@ describe('the customers list', () => {
     expect(screen.queryByText('Ultramarinos Tajinaste')).toBeNull();
   });
 
-  it('lists an activated customer as active, and the customer gets the approval', async () => {
+  it('acceptance check 7: an activated customer is listed as active, and gets the approval push', async () => {
     const { store } = await openCustomerList();
     await pressButton(/La Despensa de Inés/);
 

@@ -2,19 +2,18 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { object } from 'yup';
-import { ErrorNotice } from '../../components/ErrorNotice';
 import { buildPercentSchema } from '../../components/forms/fieldSchemas';
 import { FormNumberField } from '../../components/forms/FormNumberField';
 import { serializeNumberInput } from '../../components/forms/numberFields';
+import { useGuardedClose } from '../../components/forms/useGuardedClose';
 import { Hint } from '../../components/Hint';
 import { ButtonRow } from '../../components/layout/ButtonRow';
-import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/overlays/Sheet';
+import { SheetWriteNotice } from '../../components/overlays/SheetWriteNotice';
 import { showToast } from '../../components/overlays/toast';
 import { useErrorToast } from '../../components/overlays/useErrorToast';
 import { WriteButton } from '../../components/WriteButton';
 import { parsePercentInput } from '../../domain/numberInput';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useDiscountMutation } from '../../queries/customers';
 import type { DiscountTarget } from '../../services/api/customers';
@@ -32,13 +31,13 @@ interface DiscountSheetProps {
 
 export function DiscountSheet({ target, name, savedPercent, onClose }: DiscountSheetProps): ReactElement {
   const { getText, formatDecimalInput } = useLocale();
-  const isOnline = useIsOnline();
   const showError = useErrorToast();
   const mutation = useDiscountMutation(target);
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     resolver: yupResolver(discountSchema),
     defaultValues: { percent: formatDecimalInput(savedPercent ?? '') },
   });
+  const requestClose = useGuardedClose(formState.isDirty, onClose);
 
   const saveDiscount = handleSubmit(({ percent }) => {
     mutation.mutate(serializeNumberInput(parsePercentInput(percent)), { onSuccess: onClose });
@@ -46,7 +45,7 @@ export function DiscountSheet({ target, name, savedPercent, onClose }: DiscountS
 
   /** The sheet stays open until the store answers, so that a failure is seen. */
   function closeUnlessPending(): void {
-    if (!mutation.isPending) onClose();
+    if (!mutation.isPending) void requestClose();
   }
 
   function offerUndo(removedPercent: string): void {
@@ -67,17 +66,24 @@ export function DiscountSheet({ target, name, savedPercent, onClose }: DiscountS
       title={name}
       onClose={closeUnlessPending}
       footer={
-        <ButtonRow>
-          {savedPercent !== undefined && (
+        <>
+          <SheetWriteNotice error={mutation.error} />
+          <ButtonRow>
+            {savedPercent !== undefined && (
+              <WriteButton
+                variant="danger"
+                label={getText('common.remove')}
+                isDisabled={mutation.isPending}
+                onPress={() => mutation.mutate(null, { onSuccess: () => offerUndo(savedPercent) })}
+              />
+            )}
             <WriteButton
-              variant="danger"
-              label={getText('common.remove')}
-              isDisabled={mutation.isPending}
-              onPress={() => mutation.mutate(null, { onSuccess: () => offerUndo(savedPercent) })}
+              label={getText('common.save')}
+              isLoading={mutation.isPending}
+              onPress={saveDiscount}
             />
-          )}
-          <WriteButton label={getText('common.save')} isLoading={mutation.isPending} onPress={saveDiscount} />
-        </ButtonRow>
+          </ButtonRow>
+        </>
       }
     >
       <FormNumberField
@@ -90,10 +96,6 @@ export function DiscountSheet({ target, name, savedPercent, onClose }: DiscountS
         onSubmitEditing={() => saveDiscount()}
       />
       <Hint text={getText(`customers.discounts.${target.kind}.rule`)} />
-      <ErrorNotice error={mutation.error} />
-      {!mutation.error && !isOnline && (
-        <Notice tone="warning" icon="wifi-off" title={getText('common.noConnection')} />
-      )}
     </Sheet>
   );
 }

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/layout/Card';
 import { SectionHeader } from '../../components/layout/SectionHeader';
 import { Column } from '../../components/layout/Stack';
@@ -14,7 +15,8 @@ import { useLocale } from '../../locales/LocaleProvider';
 import { useOrdersQuery } from '../../queries/orders';
 import type { OrderSummary } from '../../services/api/schema';
 
-const MAX_ORDER_COUNT = 5;
+const INITIAL_ORDER_COUNT = 5;
+const ORDER_COUNT_STEP = 15;
 
 function OrderRow({ order }: { order: OrderSummary }): ReactElement {
   const navigation = useNavigation();
@@ -38,14 +40,30 @@ function OrderRow({ order }: { order: OrderSummary }): ReactElement {
 
 function OrderRows({ customerId }: { customerId: number }): ReactElement {
   const { getText } = useLocale();
-  const { items: orders, error, refetch } = useOrdersQuery({ customer_id: customerId });
+  const query = useOrdersQuery({ customer_id: customerId });
+  const [visibleCount, setVisibleCount] = useState(INITIAL_ORDER_COUNT);
+  const { items: orders, error, refetch } = query;
   if (!orders) return error ? <ErrorMessage error={error} onRetry={refetch} /> : <ListSkeleton />;
   if (orders.length === 0) return <Text color="mutedText">{getText('customers.noOrders')}</Text>;
+
+  const showMoreOrders = (): void => {
+    const nextCount = visibleCount + ORDER_COUNT_STEP;
+    setVisibleCount(nextCount);
+    if (nextCount > orders.length) query.loadNextPage();
+  };
   return (
     <RowGroup>
-      {orders.slice(0, MAX_ORDER_COUNT).map((order) => (
+      {orders.slice(0, visibleCount).map((order) => (
         <OrderRow key={order.id} order={order} />
       ))}
+      {(visibleCount < orders.length || query.hasNextPage) && (
+        <Button
+          variant="text"
+          label={getText('transfer.showMore')}
+          isLoading={query.isLoadingNextPage}
+          onPress={showMoreOrders}
+        />
+      )}
     </RowGroup>
   );
 }

@@ -24,7 +24,7 @@ export function TermsCard({ customer, field, ...fieldProps }: TermsCardProps): R
       <SelectField<Customer[TermsField]>
         {...fieldProps}
         options={options[field]}
-        value={customer[field]}
+        value={(mutation.isPending ? mutation.variables : customer)[field]}
         onChange={(value) => mutation.mutate({ [field]: value })}
         isDisabled={!isOnline || mutation.isPending}
         error={mutation.error ? describeError(mutation.error) : undefined}

@@ -37,6 +37,15 @@ describe('a discount', () => {
     expect(store.data.customers[0].brandDiscounts).toEqual([{ brandId: 1, percent: '8.00' }]);
   });
 
+  it('is not discarded without a question', async () => {
+    await openBrandDiscount();
+    await fillField('Discount', '15');
+
+    await pressButton('Close');
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
   it('keeps its text when the save fails', async () => {
     const { faults } = await openBrandDiscount();
     faults.addFault({ path: /discounts/, type: 'problem', status: 503, code: 'store_busy' });

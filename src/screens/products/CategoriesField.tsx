@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { type Control, useController, useFormState } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
@@ -13,8 +13,8 @@ import { SearchField } from '../../components/SearchField';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { WriteButton } from '../../components/WriteButton';
-import { formatCategoryPath } from '../../domain/categoryTree';
-import { normalizeSearchText, searchRecords } from '../../domain/search';
+import { type CategoryNode, formatCategoryPath } from '../../domain/categoryTree';
+import { useSearchResults } from '../../hooks/useSearchResults';
 import { useLocale } from '../../locales/LocaleProvider';
 import { selectCategories, selectCategoryTree } from '../../store/catalog/selectors';
 import { useAppSelector } from '../../store/hooks';
@@ -30,16 +30,10 @@ function CategoryChecklist({ selectedIds, onChange }: CategoryChecklistProps): R
   const { getText } = useLocale();
   const tree = useAppSelector(selectCategoryTree);
   const [query, setQuery] = useState('');
-  const rows = useMemo(
-    () =>
-      tree.map((node) => {
-        const path = formatCategoryPath(node);
-        return { id: node.category.id, path, searchText: normalizeSearchText(path) };
-      }),
-    [tree],
-  );
+  const matches = useSearchResults(tree, formatCategoryPath, query);
 
-  function renderRow({ item: { id, path } }: { item: { id: number; path: string } }): ReactElement {
+  function renderRow({ item: node }: { item: CategoryNode }): ReactElement {
+    const { id } = node.category;
     const isSelected = selectedIds.includes(id);
     const toggleCategory = (): void =>
       onChange(isSelected ? selectedIds.filter((selectedId) => selectedId !== id) : [...selectedIds, id]);
@@ -49,7 +43,7 @@ function CategoryChecklist({ selectedIds, onChange }: CategoryChecklistProps): R
           <Icon name={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'} />
           <Fill>
             <Text variant="item" weight={isSelected ? 'bold' : 'medium'}>
-              {path}
+              {formatCategoryPath(node)}
             </Text>
           </Fill>
         </Row>
@@ -57,7 +51,7 @@ function CategoryChecklist({ selectedIds, onChange }: CategoryChecklistProps): R
     );
   }
 
-  if (rows.length === 0)
+  if (tree.length === 0)
     return (
       <StateMessage
         icon="shape-outline"
@@ -69,9 +63,9 @@ function CategoryChecklist({ selectedIds, onChange }: CategoryChecklistProps): R
     <>
       <SearchField placeholder={getText('common.search')} value={query} onChange={setQuery} />
       <VirtualList
-        data={searchRecords(rows, query)}
+        data={matches}
         filterKey={query}
-        keyExtractor={({ id }) => String(id)}
+        keyExtractor={({ category }) => String(category.id)}
         renderItem={renderRow}
         ListEmptyComponent={NoMatchesMessage}
       />

@@ -16,7 +16,7 @@ import { searchRecords } from '../../domain/search';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useIsAdmin } from '../../queries/adminAccess';
 import type { ProductStatus } from '../../services/api/schema';
-import { selectProductLookup, selectProducts } from '../../store/catalog/selectors';
+import { selectBrands, selectProductLookup, selectProducts } from '../../store/catalog/selectors';
 import { useAppSelector, useAppStore } from '../../store/hooks';
 import { PRODUCT_STATUSES } from './productForm';
 import { ProductListRow } from './ProductListRow';
@@ -49,7 +49,9 @@ export function ProductsScreen(): ReactElement {
   const products = useAppSelector(selectProducts);
   const store = useAppStore();
   const [searchText, setSearchText] = useState('');
-  const [brandId, setBrandId] = useState<number | null>(null);
+  const [chosenBrandId, setChosenBrandId] = useState<number | null>(null);
+  // The chosen brand may have been deleted since.
+  const brandId = useAppSelector(selectBrands).find(({ id }) => id === chosenBrandId)?.id ?? null;
   const [status, setStatus] = useState<ProductStatus | null>(null);
   const query = useDeferredValue(searchText);
   const matches = useMemo(
@@ -103,7 +105,7 @@ export function ProductsScreen(): ReactElement {
         />
       </SearchField>
       <FilterChips options={statusOptions} value={status} onChange={setStatus}>
-        <BrandFilter brandId={brandId} onChange={setBrandId} />
+        <BrandFilter brandId={brandId} onChange={setChosenBrandId} />
       </FilterChips>
       <CatalogList
         data={matches}

@@ -89,7 +89,7 @@ describe('the tickets list', () => {
 });
 
 describe('a ticket thread', () => {
-  it('has the reply and the closed status after a restart', async () => {
+  it('acceptance check 10: the reply and the closed status remain after a restart', async () => {
     const environment = await launchToThread();
 
     await sendReply('New jars are on their way.');
