@@ -64,13 +64,17 @@ test('an export that is imported again has nothing to change', async ({ app }) =
   await expect(getButton(app, 'Nothing to change')).toBeDisabled();
 });
 
-test('orders are exported for a typed date range', async ({ app }) => {
+test('orders are exported for a range picked in the calendar', async ({ app }) => {
+  await app.clock.setFixedTime('2025-03-15T12:00:00');
   await getButton(app, /^Export orders/).click();
-  await app.getByLabel('First day').fill('1/1/25');
-  await app.getByLabel('Last day').fill('31/3/25');
+  await getButton(app, /^Dates/).click();
+  await getButton(app, '10 Mar').click();
+  await getButton(app, 'Previous month').click();
+  await getButton(app, '20 Feb').click();
+  await getButton(app, 'Use 20 Feb – 10 Mar').click();
   const download = app.waitForEvent('download');
 
   await getButton(app, 'Export').click();
 
-  expect((await download).suggestedFilename()).toBe('Orders-2025-01-01-2025-03-31.xlsx');
+  expect((await download).suggestedFilename()).toBe('Orders-2025-02-20-2025-03-10.xlsx');
 });

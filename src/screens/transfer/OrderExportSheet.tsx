@@ -1,27 +1,15 @@
-import { yupResolver } from '@hookform/resolvers/yup';
-import type { ReactElement } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
-import { Platform, StyleSheet, View } from 'react-native';
-import { object } from 'yup';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/Chip';
-import { FieldRow } from '../../components/forms/FieldRow';
-import { buildTextSchema } from '../../components/forms/fieldSchemas';
-import { FormTextField } from '../../components/forms/FormFields';
-import { SaveFooter } from '../../components/forms/SaveFooter';
-import { useFormSubmit } from '../../components/forms/useFormSubmit';
 import { Sheet } from '../../components/overlays/Sheet';
-import {
-  type DateRange,
-  type DateRangePreset,
-  formatDateInput,
-  parseDateInput,
-  resolveDateRange,
-} from '../../domain/dateRange';
+import { SheetWriteNotice } from '../../components/overlays/SheetWriteNotice';
+import { WriteButton } from '../../components/WriteButton';
+import { type DateRange, resolveDateRange } from '../../domain/dateRange';
 import { useLocale } from '../../locales/LocaleProvider';
-import type { MessageKey } from '../../locales/messages';
 import { useShareFileMutation } from '../../queries/files';
 import { hasErrorCode } from '../../services/api/errors';
 import { buildExportFile } from '../../services/api/transfer';
+import { DateRangeField } from './dateRange/DateRangeField';
 
 const PRESETS = [
   { name: 'thisMonth', unit: 'month', offset: 0 },
@@ -32,87 +20,58 @@ const PRESETS = [
   { name: 'lastYear', unit: 'year', offset: 1 },
 ] as const;
 
-/** A keypad with a separator. */
-const DATE_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'phone-pad';
-
-const dateSchema = buildTextSchema((text) => (parseDateInput(text) ? undefined : 'transfer.dateError'));
-const rangeSchema = object({
-  from: dateSchema,
-  to: dateSchema.test('order', 'transfer.rangeError' satisfies MessageKey, (_text, { parent }) => {
-    const range = parseRange(parent as DateRange);
-    return !range || range.from <= range.to;
-  }),
-});
-
-function parseRange(texts: DateRange): DateRange | undefined {
-  const from = parseDateInput(texts.from);
-  const to = parseDateInput(texts.to);
-  return from && to ? { from, to } : undefined;
-}
-
-function formatPreset(preset: DateRangePreset): DateRange {
-  const { from, to } = resolveDateRange(preset);
-  return { from: formatDateInput(from), to: formatDateInput(to) };
-}
-
 export function OrderExportSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { getText } = useLocale();
   const mutation = useShareFileMutation();
-  const form = useForm({ resolver: yupResolver(rangeSchema), defaultValues: formatPreset(PRESETS[0]) });
-  const [from, to] = useWatch({ control: form.control, name: ['from', 'to'] });
-  const { submitForm, submitError } = useFormSubmit(form, async (texts) => {
-    const range = parseRange(texts);
-    if (!range) return;
+  const [range, setRange] = useState(() => resolveDateRange(PRESETS[0]));
+  // A download has no problem document, and the picker rules out every other cause of a 422.
+  const isRangeTooLong = hasErrorCode(mutation.error, 'validation_failed');
+
+  function changeRange(nextRange: DateRange): void {
+    setRange(nextRange);
+    if (mutation.isError) mutation.reset();
+  }
+
+  function exportOrders(): void {
     const title = `${getText('navigation.orders')} ${range.from} ${range.to}`;
-    try {
-      await mutation.mutateAsync(buildExportFile('orders', title, range));
-      onClose();
-    } catch (error) {
-      // A download has no problem document, and the form has ruled out every other cause of a 422.
-      if (!hasErrorCode(error, 'validation_failed')) throw error;
-      form.setError('to', { message: 'transfer.rangeTooLong' satisfies MessageKey });
-    }
-  });
+    mutation.mutate(buildExportFile('orders', title, range), { onSuccess: onClose });
+  }
 
   return (
     <Sheet
       title={getText('transfer.exportTitle.orders')}
       onClose={onClose}
       footer={
-        <SaveFooter
-          icon="export-variant"
-          label={getText('transfer.export')}
-          error={submitError}
-          isLoading={form.formState.isSubmitting}
-          onPress={submitForm}
-        />
+        <>
+          <SheetWriteNotice error={isRangeTooLong ? null : mutation.error} />
+          <WriteButton
+            icon="export-variant"
+            label={getText('transfer.export')}
+            isLoading={mutation.isPending}
+            onPress={exportOrders}
+          />
+        </>
       }
     >
       <View style={styles.presets}>
         {PRESETS.map((preset) => {
-          const texts = formatPreset(preset);
+          const presetRange = resolveDateRange(preset);
           return (
             <Chip
               key={preset.name}
               label={getText(`transfer.presets.${preset.name}`)}
-              isSelected={texts.from === from && texts.to === to}
-              onPress={() => form.reset(texts)}
+              isSelected={presetRange.from === range.from && presetRange.to === range.to}
+              onPress={() => changeRange(presetRange)}
             />
           );
         })}
       </View>
-      <FieldRow>
-        {(['from', 'to'] as const).map((name) => (
-          <FormTextField
-            key={name}
-            control={form.control}
-            name={name}
-            label={getText(`transfer.${name}`)}
-            placeholder={getText('transfer.datePlaceholder')}
-            keyboardType={DATE_KEYBOARD_TYPE}
-          />
-        ))}
-      </FieldRow>
+      <DateRangeField
+        label={getText('transfer.dates')}
+        error={isRangeTooLong ? getText('transfer.rangeTooLong') : undefined}
+        value={range}
+        onChange={changeRange}
+      />
     </Sheet>
   );
 }
