@@ -3,6 +3,7 @@ import type { Locale } from '../locales/createLocale';
 import { useLocale } from '../locales/LocaleProvider';
 import type { Customer, CustomerStatus } from '../services/api/schema';
 import { Avatar } from './Avatar';
+import { Row } from './layout/Stack';
 import { ListRow } from './lists/ListRow';
 import { StatusBadge } from './StatusBadge';
 
@@ -33,8 +34,13 @@ export function CustomerRow({
       title={customer.company}
       subtitle={describeContact(customer, locale)}
       leading={<Avatar name={customer.company} />}
-      trailing={customer.status === 'pending' && <CustomerStatusBadge status="pending" />}
       onPress={onPress}
-    />
+    >
+      {customer.status === 'pending' && (
+        <Row>
+          <CustomerStatusBadge status="pending" />
+        </Row>
+      )}
+    </ListRow>
   );
 }

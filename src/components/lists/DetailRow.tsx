@@ -8,18 +8,25 @@ interface DetailRowProps {
   icon: IconName;
   label: string;
   value: string;
+  /** Ends the line of `label`, which leaves the whole width to `value`. */
+  badge?: ReactNode;
   trailing?: ReactNode;
 }
 
 /** One labelled, read-only value of a record. */
-export function DetailRow({ icon, label, value, trailing }: DetailRowProps): ReactElement {
+export function DetailRow({ icon, label, value, badge, trailing }: DetailRowProps): ReactElement {
   return (
     <Row gap={12} style={styles.row}>
       <Icon name={icon} />
       <Fill>
-        <Text variant="caption" color="mutedText">
-          {label}
-        </Text>
+        <Row>
+          <Fill>
+            <Text variant="caption" color="mutedText">
+              {label}
+            </Text>
+          </Fill>
+          {badge}
+        </Row>
         <Text weight="medium" selectable>
           {value}
         </Text>

@@ -8,6 +8,8 @@ import { Touchable } from '../Touchable';
 interface ListRowProps {
   title: string;
   subtitle?: string;
+  /** The most lines of `title` and of `subtitle`. */
+  maxLineCount?: number;
   leading?: ReactNode;
   trailing?: ReactNode;
   /** Makes the row a button with a chevron. */
@@ -19,6 +21,7 @@ interface ListRowProps {
 export function ListRow({
   title,
   subtitle,
+  maxLineCount = 2,
   leading,
   trailing,
   onPress,
@@ -28,11 +31,11 @@ export function ListRow({
     <Row gap={12} style={[styles.row, onPress && styles.withChevron]}>
       {leading}
       <Fill gap={2}>
-        <Text variant="item" numberOfLines={2}>
+        <Text variant="item" numberOfLines={maxLineCount}>
           {title}
         </Text>
         {subtitle !== undefined && (
-          <Text variant="caption" color="secondaryText" numberOfLines={2}>
+          <Text variant="caption" color="secondaryText" numberOfLines={maxLineCount}>
             {subtitle}
           </Text>
         )}

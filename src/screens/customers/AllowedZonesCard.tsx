@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { Hint } from '../../components/Hint';
 import { Card } from '../../components/layout/Card';
@@ -14,8 +14,11 @@ import { useLocale } from '../../locales/LocaleProvider';
 import { usePendingZoneChanges, useZoneChangeMutation } from '../../queries/customers';
 import type { Customer } from '../../services/api/schema';
 
+const CHIP_MIN_WIDTH = 125;
+
 export function AllowedZonesCard({ customer }: { customer: Customer }): ReactElement {
   const { getText } = useLocale();
+  const { fontScale } = useWindowDimensions();
   const isOnline = useIsOnline();
   const showError = useErrorToast();
   const mutation = useZoneChangeMutation(customer.id);
@@ -28,7 +31,7 @@ export function AllowedZonesCard({ customer }: { customer: Customer }): ReactEle
       </Text>
       <View style={styles.grid}>
         {ZONES.map((zone) => (
-          <View key={zone} style={styles.cell}>
+          <View key={zone} style={[styles.cell, { flexBasis: CHIP_MIN_WIDTH * fontScale }]}>
             <Chip
               role="checkbox"
               label={getText(`enums.zone.${zone}`)}
@@ -56,5 +59,5 @@ export function AllowedZonesCard({ customer }: { customer: Customer }): ReactEle
 const styles = StyleSheet.create({
   card: { gap: 6 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
-  cell: { flexGrow: 1, flexBasis: 120 },
+  cell: { flexGrow: 1 },
 });

@@ -52,7 +52,7 @@ export function ContactCard({ customer }: { customer: Customer }): ReactElement 
         icon="storefront-outline"
         label={identifiers.join(' · ') || getText('customers.field.company')}
         value={company}
-        trailing={<CustomerStatusBadge status={status} />}
+        badge={<CustomerStatusBadge status={status} />}
       />
       {phone !== null && (
         <ContactRow

@@ -7,7 +7,7 @@ import { useLocale } from '../../locales/LocaleProvider';
 import type { Ticket, TicketMessage } from '../../services/api/schema';
 import { PAGE_PADDING, radii } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
-import { useAuthorName } from './useAuthorName';
+import { useAuthorName } from './authorNames';
 
 function DayDivider({ label }: { label: string }): ReactElement {
   const styles = useStyles();

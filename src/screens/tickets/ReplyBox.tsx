@@ -13,6 +13,7 @@ import type { Ticket } from '../../services/api/schema';
 import { useServices } from '../../services/ServicesContext';
 import { radii } from '../../theme/metrics';
 import { createThemedStyles, useAppTheme } from '../../theme/theme';
+import { getFirstName } from './authorNames';
 
 export function ReplyBox({ ticket }: { ticket: Ticket }): ReactElement {
   const styles = useStyles();
@@ -47,7 +48,7 @@ export function ReplyBox({ ticket }: { ticket: Ticket }): ReactElement {
       <Row style={styles.row}>
         <TextField
           multiline
-          label={getText('tickets.replyTo', { name: ticket.customerName })}
+          label={getText('tickets.replyTo', { name: getFirstName(ticket.customerName) })}
           placeholder={getText('tickets.replyPlaceholder')}
           value={text}
           onChangeText={setText}

@@ -7,8 +7,8 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { TicketSummary } from '../../services/api/schema';
+import { useAuthorName } from './authorNames';
 import { TICKET_STATUS_TONES } from './ticketStatuses';
-import { useAuthorName } from './useAuthorName';
 
 export function TicketCard({ ticket }: { ticket: TicketSummary }): ReactElement {
   const navigation = useNavigation();

@@ -26,6 +26,7 @@ export function TicketOverview({ ticket }: { ticket: Ticket }): ReactElement {
       <ListRow
         title={ticket.customerCompany}
         subtitle={ticket.customerName}
+        maxLineCount={1}
         leading={<Avatar name={ticket.customerCompany} size={40} />}
         onPress={() => navigation.navigate('CustomerDetail', { customerId: ticket.customerId })}
       />

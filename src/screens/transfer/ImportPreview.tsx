@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { SummaryCard } from '../../components/layout/Card';
+import { Row } from '../../components/layout/Stack';
 import { ListRow } from '../../components/lists/ListRow';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
@@ -14,23 +15,30 @@ const COLLAPSED_COLUMN_COUNT = 3;
 
 export function ImportCounts({ report }: { report: ImportReport }): ReactElement {
   const { getText, formatNumber } = useLocale();
-  const counts = [
-    { label: getText('transfer.created'), count: report.createdCount },
-    { label: getText('transfer.updated'), count: report.updatedCount },
-    { label: getText('transfer.unchanged'), count: report.unchangedCount },
-    { label: getText('transfer.skipped'), count: report.skippedCount },
-  ];
+
+  function renderCount(outcome: 'created' | 'updated' | 'unchanged' | 'skipped'): ReactElement {
+    const label = getText(`transfer.${outcome}`);
+    const count = report[`${outcome}Count`];
+    return (
+      <View accessible aria-label={`${label}: ${count}`} style={styles.count}>
+        <Text variant="title" isNumeric>
+          {formatNumber(count)}
+        </Text>
+        <Text variant="caption">{label}</Text>
+      </View>
+    );
+  }
 
   return (
     <SummaryCard style={styles.counts}>
-      {counts.map(({ label, count }) => (
-        <View key={label} accessible aria-label={`${label}: ${count}`} style={styles.count}>
-          <Text variant="title" isNumeric>
-            {formatNumber(count)}
-          </Text>
-          <Text variant="caption">{label}</Text>
-        </View>
-      ))}
+      <Row style={styles.pair}>
+        {renderCount('created')}
+        {renderCount('updated')}
+      </Row>
+      <Row style={styles.pair}>
+        {renderCount('unchanged')}
+        {renderCount('skipped')}
+      </Row>
     </SummaryCard>
   );
 }
@@ -114,5 +122,6 @@ export function ImportPreview({ report }: { report: ImportReport }): ReactElemen
 
 const styles = StyleSheet.create({
   counts: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, paddingHorizontal: 8 },
+  pair: { flexGrow: 1 },
   count: { flexGrow: 1, alignItems: 'center' },
 });
