@@ -43,7 +43,7 @@ export const banners = defineMessages({
     targetTypes: { product: 'Producto', category: 'Categoría', url: 'Página web' },
     targetRequired: 'Elige qué abre el banner.',
     url: 'Dirección web',
-    urlError: 'Escribe una dirección segura, como https://tienda.example.com/ofertas.',
+    urlError: 'Escribe una dirección segura, como https://tienda.ejemplo.com/ofertas.',
     placement: 'Se muestra en',
     placementSummary: { both: 'App y web', app: 'Solo app', web: 'Solo web' },
     position: 'Posición',

@@ -82,7 +82,7 @@ export const customers = defineMessages({
     write: 'Escribir',
     noAppForLink: 'Este dispositivo no tiene una app para eso.',
     field: {
-      company: 'Tienda o empresa',
+      company: 'Negocio o empresa',
       name: 'Persona de contacto',
       phone: 'Teléfono',
       email: 'Correo',
@@ -100,7 +100,7 @@ export const customers = defineMessages({
     saved: 'Cliente guardado',
     duplicate: {
       title: 'Este cliente ya está guardado',
-      message: 'Tócalo para seguir con sus datos guardados, o añade otro si es una tienda distinta.',
+      message: 'Tócalo para seguir con sus datos guardados, o añade otro si es un negocio distinto.',
       addAnother: 'Añadir otro',
     },
     discounts: {
@@ -119,7 +119,7 @@ export const customers = defineMessages({
         rule: 'Incluye las subcategorías. El descuento por categoría tiene prioridad sobre el de la marca, aunque sea menor.',
       },
       percent: 'Descuento',
-      removed: 'Descuento quitado',
+      removed: 'Se ha quitado el descuento',
     },
     noRate: 'Sin tarifa (precios de lista)',
     ratesHint: 'Esta tienda usa tarifas, así que no se aplican descuentos por marca ni por categoría.',

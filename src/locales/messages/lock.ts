@@ -58,7 +58,7 @@ export const lock = defineMessages({
     mismatch: 'Los dos PIN no coinciden. Vuelve a elegir tu PIN.',
     saveFailed: 'Este dispositivo no ha podido guardar tu PIN. Inténtalo de nuevo.',
     enterPin: 'Escribe tu PIN',
-    lockedHint: 'Granel está bloqueado.',
+    lockedHint: 'La app está bloqueada.',
     wrongPin: {
       one: 'PIN incorrecto. Si fallas otra vez, se cerrará tu sesión.',
       other: 'PIN incorrecto. Te quedan %{count} intentos.',

@@ -55,6 +55,6 @@ export const photos = defineMessages({
     tooMany: 'Un producto puede tener %{max} fotos como máximo. Las demás no se han añadido.',
     unreadable: 'No se ha podido abrir esa foto. Prueba con otra.',
     cameraDenied: 'Granel no tiene permiso para usar la cámara',
-    cameraDeniedHint: 'Permítela en los ajustes del teléfono o elige una foto de la galería.',
+    cameraDeniedHint: 'Dale permiso en los ajustes del teléfono o elige una foto de la galería.',
   },
 });

@@ -71,7 +71,7 @@ export const products = defineMessages({
     needsBrand: 'Cada producto necesita una marca',
     noCategories: 'Ninguna',
     price: 'Precio sin impuestos',
-    stock: 'Existencias',
+    stock: 'Stock',
     notTracked: 'Sin control',
     stockError: 'Escribe un número entero o déjalo en blanco.',
     unitsPerCase: 'Unidades por caja',

@@ -22,7 +22,7 @@ export const scanner = defineMessages({
     typeCode: 'Escribir el código',
     codeLabel: 'Código de barras o referencia',
     useCode: 'Usar este código',
-    cameraDenied: 'Permite la cámara en los ajustes del teléfono para escanear códigos.',
+    cameraDenied: 'Para escanear códigos, permite el acceso a la cámara en los ajustes del teléfono.',
     unknownCode: 'Ningún producto tiene este código',
   },
 });

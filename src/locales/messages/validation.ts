@@ -23,7 +23,7 @@ export const validation = defineMessages({
     required: 'Rellena este campo.',
     invalid: 'Revisa este dato.',
     too_long: 'Es demasiado largo.',
-    out_of_range: 'Este número está fuera del límite.',
+    out_of_range: 'El número es demasiado grande o demasiado pequeño.',
     duplicate: 'Ya está en uso. Elige otro.',
     not_found: 'Ya no existe en la tienda. Elige otro.',
     nameTooLong: 'Usa 200 caracteres como máximo.',
