@@ -26,7 +26,7 @@ test('acceptance check 10: the reply and the closed status remain after a restar
 }) => {
   await openThread(app);
 
-  await app.getByLabel('Reply to Brais Quintela').fill('Three new jars leave today.');
+  await app.getByLabel('Reply to Brais').fill('Three new jars leave today.');
   await getButton(app, 'Send reply').click();
   await app.getByRole('radio', { name: 'Closed' }).click();
   await expect

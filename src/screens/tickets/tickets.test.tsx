@@ -13,7 +13,7 @@ import { waitUntilCached } from '../../../test/app/queryCache';
 import { buildTicket, buildTicketMessage } from '../../../test/builders';
 import { appendTicketMessage } from '../../demo/routes/tickets';
 
-const REPLY_LABEL = 'Reply to Yaiza Bethencourt';
+const REPLY_LABEL = 'Reply to Yaiza';
 
 async function openTicketList() {
   await pressControl('tab', /^More/);
