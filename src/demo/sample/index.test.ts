@@ -5,6 +5,7 @@ import { fetchDashboard } from '../../services/api/dashboard';
 import { createMemoryStore } from '../memoryStore';
 import { priceOrder } from '../orderPricing';
 import { getRecord } from '../records';
+import { SPANISH_TEXTS } from './translation';
 import { createSampleStoreData } from '.';
 
 describe('createSampleStoreData', () => {
@@ -14,6 +15,12 @@ describe('createSampleStoreData', () => {
     const eans = data.products.flatMap(({ ean }) => parseEanInput(ean).value ?? []);
 
     expect(new Set(eans).size).toBe(data.products.length);
+  });
+
+  it('uses every Spanish text, so no English key is outdated', () => {
+    const json = JSON.stringify(createSampleStoreData(new Date('2026-05-20T12:00:00Z'), 'es'));
+
+    expect(Object.values(SPANISH_TEXTS).filter((text) => !json.includes(`"${text}"`))).toEqual([]);
   });
 
   it('meets every brand minimum in every order', () => {
