@@ -45,7 +45,7 @@ export function buildServerEnvironment({ dataDirectory, env }: ServerOptions): N
 }
 
 /** Runs `granel-server` with `args` to completion and returns its standard output. */
-export async function runServerCommand(options: ServerOptions, args: string[]): Promise<string> {
+async function runServerCommand(options: ServerOptions, args: string[]): Promise<string> {
   const { stdout } = await promisify(execFile)(options.binaryPath, args, {
     env: buildServerEnvironment(options),
   });

@@ -15,7 +15,7 @@ export interface RunningServer extends RunningProcess {
   port: number;
 }
 
-export async function findFreePort(): Promise<number> {
+async function findFreePort(): Promise<number> {
   const listener = createServer().listen(0, LOOPBACK_HOST);
   await once(listener, 'listening');
   const { port } = listener.address() as AddressInfo;

@@ -1,3 +1,2 @@
-export const SMALL_PHONE_VIEWPORT = { width: 360, height: 640 };
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 export const TABLET_VIEWPORT = { width: 1180, height: 820 };
