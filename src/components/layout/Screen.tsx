@@ -13,6 +13,8 @@ interface ScreenProps extends ScreenHeaderProps {
   footer?: ReactNode;
   /** Inputs vanish on the background color, so a form gets the surface color. */
   isForm?: boolean;
+  /** Set if the content lays itself out in columns, which lifts its maximum width. */
+  isFullWidth?: boolean;
   children: ReactNode;
 }
 
@@ -20,6 +22,7 @@ interface ScreenProps extends ScreenHeaderProps {
 export function Screen({
   footer,
   isForm,
+  isFullWidth,
   children,
   leading = <BackButton />,
   ...header
@@ -30,7 +33,7 @@ export function Screen({
 
   return (
     <View style={[styles.screen, isForm && styles.form, { paddingTop: topInset }]}>
-      <View style={[styles.column, styles.body]}>
+      <View style={[!isFullWidth && styles.column, styles.body]}>
         <ScreenHeader {...header} leading={leading} />
         <OfflineBanner />
         {children}

@@ -9,6 +9,9 @@ export const home = defineMessages({
     ordersOnDate: 'Orders on %{date}',
     openTickets: 'Open tickets',
     abandonedCarts: 'Abandoned carts',
+    latestOrders: 'Latest orders',
+    seeAll: 'See all',
+    seeAllOrders: 'See all orders',
     refreshFailed: 'These figures could not be updated',
     sales: {
       title: 'Sales, last 14 days',
@@ -26,6 +29,9 @@ export const home = defineMessages({
     ordersOnDate: 'Pedidos del %{date}',
     openTickets: 'Consultas abiertas',
     abandonedCarts: 'Carritos abandonados',
+    latestOrders: 'Últimos pedidos',
+    seeAll: 'Ver todos',
+    seeAllOrders: 'Ver todos los pedidos',
     refreshFailed: 'No se han podido actualizar las cifras',
     sales: {
       title: 'Ventas, últimos 14 días',

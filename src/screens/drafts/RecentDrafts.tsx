@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { RowGroup } from '../../components/layout/Card';
@@ -9,6 +10,7 @@ import { useLocale } from '../../locales/LocaleProvider';
 import { openTab } from '../../navigation/actions';
 import { selectDrafts } from '../../store/drafts/selectors';
 import { useAppSelector } from '../../store/hooks';
+import { MIN_TOUCH_SIZE } from '../../theme/metrics';
 import { DraftRow } from './DraftRow';
 import { SaveFailedNotice } from './SaveFailedNotice';
 
@@ -18,29 +20,28 @@ export function RecentDrafts(): ReactElement {
   const { getText } = useLocale();
   const drafts = useAppSelector(selectDrafts);
 
-  if (drafts.length === 0) {
-    return (
-      <RowGroup>
-        <ListRow
-          title={getText('drafts.emptyTitle')}
-          subtitle={getText('drafts.emptyMessage')}
-          leading={<Icon name="file-document-edit-outline" />}
-        />
-      </RowGroup>
-    );
-  }
-
   return (
     <Column gap={4}>
-      <SectionHeader title={getText('drafts.toResume')}>
-        <Button
-          variant="text"
-          label={getText('drafts.seeAll', { count: drafts.length })}
-          onPress={() => openTab({ screen: 'Orders', params: { segment: 'drafts' } })}
-        />
-      </SectionHeader>
+      <View style={styles.header}>
+        <SectionHeader title={getText('drafts.toResume')}>
+          {drafts.length > 0 && (
+            <Button
+              variant="text"
+              label={getText('drafts.seeAll', { count: drafts.length })}
+              onPress={() => openTab({ screen: 'Orders', params: { segment: 'drafts' } })}
+            />
+          )}
+        </SectionHeader>
+      </View>
       <SaveFailedNotice />
       <RowGroup>
+        {drafts.length === 0 && (
+          <ListRow
+            title={getText('drafts.emptyTitle')}
+            subtitle={getText('drafts.emptyMessage')}
+            leading={<Icon name="file-document-edit-outline" />}
+          />
+        )}
         {drafts.slice(0, MAX_ROW_COUNT).map((draft) => (
           <DraftRow key={draft.id} draft={draft} />
         ))}
@@ -48,3 +49,6 @@ export function RecentDrafts(): ReactElement {
     </Column>
   );
 }
+
+// The header keeps its height without its button, to line up with the column beside it.
+const styles = StyleSheet.create({ header: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' } });

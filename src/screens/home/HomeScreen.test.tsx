@@ -66,6 +66,16 @@ describe('the counts', () => {
   });
 });
 
+describe('the latest orders', () => {
+  it('open their order', async () => {
+    await launchBusyStore();
+
+    await pressButton(/#3 · Today/);
+
+    expect(screen.getByRole('heading', { name: 'Order #3' })).toBeOnTheScreen();
+  });
+});
+
 describe('the sales chart', () => {
   it('shows the total of 14 days and of today', async () => {
     await launchBusyStore();

@@ -1,9 +1,11 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
+import { Column } from '../../components/layout/Stack';
 import { LastUpdated } from '../../components/lists/LastUpdated';
 import { Logo } from '../../components/Logo';
 import { Notice } from '../../components/Notice';
@@ -12,12 +14,15 @@ import { useIdentity } from '../../hooks/useIdentity';
 import { useIsInteractive } from '../../hooks/useIsInteractive';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useIsTablet } from '../../hooks/useIsTablet';
+import { useIsWideWindow } from '../../hooks/useIsWideWindow';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useDashboardQuery } from '../../queries/dashboard';
+import { useOrdersQuery } from '../../queries/orders';
 import { refreshSession } from '../../session/refreshSession';
 import { useSession } from '../../session/SessionProvider';
 import { RecentDrafts } from '../drafts/RecentDrafts';
 import { FirstSteps } from './FirstSteps';
+import { LatestOrders } from './LatestOrders';
 import { PermissionPrompt } from './PermissionPrompt';
 import { SalesCard } from './SalesCard';
 import { StatTiles } from './StatTiles';
@@ -27,6 +32,7 @@ export function HomeScreen(): ReactElement {
   const { getText, language } = useLocale();
   const session = useSession();
   const isTablet = useIsTablet();
+  const isWideWindow = useIsWideWindow();
   const isOnline = useIsOnline();
   const isFocused = useIsFocused();
   const isInteractive = useIsInteractive();
@@ -37,12 +43,14 @@ export function HomeScreen(): ReactElement {
     isError,
     refetch,
   } = useDashboardQuery({ isPolling: isFocused && isInteractive && isOnline });
+  const { items: orders = [] } = useOrdersQuery({});
   const today = dayjs().locale(language).format(getText('home.dateFormat'));
   // Counts that were cached on an earlier day must not pass for today's.
   const isFromToday = !dashboard || dayjs().isSame(dataUpdatedAt, 'day');
 
   return (
     <Screen
+      isFullWidth={isWideWindow}
       title={getText('home.greeting', { name: firstName })}
       subtitle={`${storeName} · ${today}`}
       leading={isTablet ? null : <Logo size={40} />}
@@ -64,14 +72,25 @@ export function HomeScreen(): ReactElement {
           onPress={() => navigation.navigate('CustomerPicker')}
         />
         <PermissionPrompt />
-        <RecentDrafts />
-        {dashboard && (
-          <>
-            <SalesCard salesByDay={dashboard.salesByDay} isFromToday={isFromToday} />
-            <LastUpdated timestampMs={dataUpdatedAt} />
-          </>
-        )}
+        <View style={[styles.sections, isWideWindow && styles.columns]}>
+          <Column gap={12} style={isWideWindow && styles.column}>
+            <RecentDrafts />
+            {dashboard && <SalesCard salesByDay={dashboard.salesByDay} isFromToday={isFromToday} />}
+          </Column>
+          {orders.length > 0 && (
+            <View style={isWideWindow && styles.column}>
+              <LatestOrders orders={orders} />
+            </View>
+          )}
+        </View>
+        {dashboard && <LastUpdated timestampMs={dataUpdatedAt} />}
       </ScrollContent>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  sections: { rowGap: 12, columnGap: 16 },
+  columns: { flexDirection: 'row' },
+  column: { flex: 1 },
+});

@@ -1,3 +1,4 @@
+import dayjs from 'dayjs';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Hint } from '../../components/Hint';
@@ -18,12 +19,15 @@ interface SalesCardProps {
 
 export function SalesCard({ salesByDay, isFromToday }: SalesCardProps): ReactElement | null {
   const locale = useLocale();
-  const { getText, formatDate, formatMoney } = locale;
+  const { getText, formatMoney, language } = locale;
   const lastIndex = salesByDay.length - 1;
   const [selectedIndex, setSelectedIndex] = useState(lastIndex);
 
   const days = salesByDay.map(({ date, total, orderCount }, index) => ({
-    label: index === lastIndex && isFromToday ? getText('common.today') : formatDate(date),
+    label:
+      index === lastIndex && isFromToday
+        ? getText('common.today')
+        : dayjs(date).locale(language).format('D MMM'),
     cents: parseDecimal(total),
     orderCount,
   }));
