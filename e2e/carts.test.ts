@@ -3,7 +3,7 @@ import { fetchOrder, fetchOrderPage } from '../src/services/api/orders';
 import { expect, test } from './support/fixtures';
 import { getButton, getVisibleText } from './support/locators';
 
-test('a completed cart becomes a draft, and then an order, with its customer and lines', async ({
+test('acceptance check 8: a cart becomes a draft, and then an order, with its customer and lines', async ({
   app,
   store: { client },
 }) => {

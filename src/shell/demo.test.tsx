@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { pressButton, pressControl } from '../../test/app/actions';
 import { createTestEnvironment } from '../../test/app/environment';
 import { renderApp } from '../../test/app/launch';
-import { startOrder } from '../../test/app/ordering';
+import { startOrder, waitForDoubleTapGuard } from '../../test/app/ordering';
 
 describe('acceptance check 12: demo isolation', () => {
   let environment, orderNumber;
@@ -12,6 +12,7 @@ describe('acceptance check 12: demo isolation', () => {
     await renderApp(environment);
     await pressButton('View demo');
     await startOrder(/Taberna El Candil/, /Repeat at today’s prices/);
+    await waitForDoubleTapGuard();
     await pressButton('Submit order');
     orderNumber = screen.getByText(/^Order #/).props.children.replace('Order ', '');
     await pressButton('Exit demo');

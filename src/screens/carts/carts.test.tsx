@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { pressButton, pressControl, runExternalEvent } from '../../../test/app/actions';
 import { launchSignedIn, restartApp } from '../../../test/app/launch';
-import { getQuantityField } from '../../../test/app/ordering';
+import { getQuantityField, waitForDoubleTapGuard } from '../../../test/app/ordering';
 import { waitUntilCached } from '../../../test/app/queryCache';
 import { buildCart, buildCustomer, buildProduct } from '../../../test/builders';
 
@@ -34,7 +34,7 @@ describe('an abandoned cart', () => {
     expect(screen.getByText('€300.00')).toBeOnTheScreen();
   });
 
-  it('becomes a draft with the same customer and lines', async () => {
+  it('acceptance check 8: becomes a draft with the same customer and lines', async () => {
     const { readStoredDrafts } = await launchToCarts();
 
     await pressButton(/^Complete order/);
@@ -58,8 +58,10 @@ describe('an abandoned cart', () => {
   it('leaves the list once its order is placed', async () => {
     await launchToCarts();
     await pressButton(/^Complete order/);
+    await waitForDoubleTapGuard();
 
     await pressButton('Submit order');
+    await waitForDoubleTapGuard();
     await pressButton('Done');
 
     expect(screen.getByText('No abandoned carts')).toBeOnTheScreen();

@@ -18,6 +18,7 @@ import { useAppSelector } from '../../../store/hooks';
 import { OrderFacts } from '../../orders/OrderFacts';
 import { ShareOrderButton } from '../../orders/sharing/ShareOrderButton';
 import { TotalsCard } from '../../orders/TotalsCard';
+import { DoubleTapGuard } from '../shared/DoubleTapGuard';
 import { OrderDifference } from './OrderDifference';
 
 export function OrderConfirmationScreen({
@@ -54,7 +55,9 @@ export function OrderConfirmationScreen({
               onPress={() => navigation.replace('OrderDetail', { orderId })}
             />
           </ButtonRow>
-          <Button label={getText('common.done')} onPress={navigation.goBack} />
+          <DoubleTapGuard>
+            <Button label={getText('common.done')} onPress={navigation.goBack} />
+          </DoubleTapGuard>
         </>
       }
     >

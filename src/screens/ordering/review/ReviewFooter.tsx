@@ -5,6 +5,7 @@ import type { PricedDraft } from '../../../domain/draftPricing';
 import { useIsKeyboardVisible } from '../../../hooks/useIsKeyboardVisible';
 import { useLocale } from '../../../locales/LocaleProvider';
 import { TotalsCard } from '../../orders/TotalsCard';
+import { DoubleTapGuard } from '../shared/DoubleTapGuard';
 import { DraftNotices } from '../shared/DraftNotices';
 import { useDisabledReason } from '../shared/useDisabledReason';
 import { useSubmitDraft } from '../shared/useSubmitDraft';
@@ -24,13 +25,15 @@ export function ReviewFooter({ pricedDraft }: { pricedDraft: PricedDraft }): Rea
       {!isKeyboardVisible && <DraftNotices pricedDraft={pricedDraft} />}
       {!isKeyboardVisible && <TotalsCard totals={pricedDraft.totals} />}
       {disabledReason !== null && <Hint color="warningText" text={disabledReason} />}
-      <Button
-        icon="check"
-        label={label}
-        isDisabled={disabledReason !== null}
-        isLoading={isSubmitting}
-        onPress={() => submitOrder({ isReviewed: true })}
-      />
+      <DoubleTapGuard>
+        <Button
+          icon="check"
+          label={label}
+          isDisabled={disabledReason !== null}
+          isLoading={isSubmitting}
+          onPress={() => submitOrder({ isReviewed: true })}
+        />
+      </DoubleTapGuard>
     </>
   );
 }

@@ -59,6 +59,18 @@ describe('a successful submit', () => {
   });
 });
 
+describe('a double tap on Review', () => {
+  it('does not reach the Submit button that takes its position', async () => {
+    const { store } = await launchSignedIn({ drafts: [DRAFT] });
+    await resumeDraft();
+
+    await pressButton('Review');
+    await pressButton('Submit order');
+
+    expect(store.data.orders).toEqual([]);
+  });
+});
+
 describe('a disabled Submit', () => {
   it.each([
     ['Activate this customer to submit the order', { customers: [buildCustomer({ status: 'pending' })] }],
@@ -164,6 +176,15 @@ describe('a lost reply', () => {
     await runExternalEvent(environment.reconnectNetwork);
 
     expect(screen.getByText('Order placed')).toBeOnTheScreen();
+  });
+
+  it('points out the order in a toast if staff have left the draft', async () => {
+    await pressButton('Back');
+    await pressButton('Back');
+
+    await runExternalEvent(environment.reconnectNetwork);
+
+    expect(screen.getByText('Order #1 has reached the store')).toBeOnTheScreen();
   });
 
   it('marks the draft as placed after a restart', async () => {
