@@ -91,6 +91,18 @@ test('a restarted app builds a draft at the right total while the store is down'
   await expect(app.getByLabel('Total excluding tax: €19.00')).toBeVisible();
 });
 
+test('a toast in the builder stays above the products, the minimum bars and Submit', async ({ app }) => {
+  await startOrder(app);
+  await getButton(app, 'Add Arbequina 500 ml').click();
+
+  await getButton(app, 'One less Arbequina 500 ml').click();
+
+  await getButton(app, 'Undo').click({ trial: true });
+  const undoBox = await getButton(app, 'Undo').boundingBox();
+  const scanBox = await getButton(app, 'Scan').boundingBox();
+  expect(undoBox.y + undoBox.height).toBeLessThanOrEqual(scanBox.y);
+});
+
 test.describe('on a tablet', () => {
   test.use({ viewport: TABLET_VIEWPORT });
 

@@ -16,6 +16,7 @@ import { createThemedStyles } from '../theme/theme';
 import { openTab, replaceRoutes } from './actions';
 import { MENU_DESTINATIONS, TAB_DESTINATIONS } from './destinations';
 import { useDestinationBadge } from './useDestinationBadge';
+import { SIDE_MENU_WIDTH } from './useHasSideMenu';
 
 type Destination = (typeof TAB_DESTINATIONS | typeof MENU_DESTINATIONS)[number];
 
@@ -89,7 +90,12 @@ export function SideMenu({ selectedName }: { selectedName: string }): ReactEleme
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  menu: { width: 200, borderRightWidth: 1, borderColor: colors.divider, backgroundColor: colors.surface },
+  menu: {
+    width: SIDE_MENU_WIDTH,
+    borderRightWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
   block: { padding: 16 },
   items: { gap: 2, paddingHorizontal: 8 },
   item: {

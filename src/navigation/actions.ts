@@ -20,6 +20,10 @@ const ORDER_FLOW_ROUTE_NAMES: readonly string[] = [
   'OrderConfirmation',
 ] satisfies (keyof StackParamList)[];
 
+export function findTopRoute(): { name: string; params?: Record<string, unknown> } | undefined {
+  return navigationRef.isReady() ? navigationRef.getCurrentRoute() : undefined;
+}
+
 /** Keeps the open screens that `shouldKeep` accepts, and opens `routes` above them. */
 export function replaceRoutes(shouldKeep: (routeName: string) => boolean, routes: StackRoute[]): void {
   const state = navigationRef.getRootState();

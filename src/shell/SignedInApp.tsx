@@ -1,13 +1,14 @@
 import { type ReactElement, useEffect } from 'react';
 import { OverlayHost } from '../components/overlays/OverlayHost';
-import { ToastHost } from '../components/overlays/toast';
 import { useIsForeground } from '../hooks/useIsForeground';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { RootNavigator } from '../navigation/RootNavigator';
-import { useDraftAlerts } from '../screens/drafts/useDraftAlerts';
+import { usePlacedOrderToasts } from '../screens/drafts/usePlacedOrderToasts';
+import { useReadyDraftsToast } from '../screens/drafts/useReadyDraftsToast';
 import { refreshSession } from '../session/refreshSession';
 import { useSession } from '../session/SessionProvider';
 import { AlertsProvider } from './alerts/AlertsProvider';
+import { AppToastHost } from './AppToastHost';
 import { DemoFrame } from './DemoFrame';
 
 /** A component of its own, so that the state which it observes does not render the navigator again. */
@@ -15,7 +16,8 @@ function SessionEffects(): null {
   const session = useSession();
   const isOnline = useIsOnline();
   const isForeground = useIsForeground();
-  useDraftAlerts();
+  useReadyDraftsToast();
+  usePlacedOrderToasts();
 
   useEffect(() => {
     if (isOnline && isForeground) void refreshSession(session);
@@ -32,7 +34,7 @@ export function SignedInApp(): ReactElement {
           <RootNavigator />
         </DemoFrame>
       </OverlayHost>
-      <ToastHost />
+      <AppToastHost />
       <SessionEffects />
     </AlertsProvider>
   );

@@ -4,13 +4,12 @@ import type { AppStore, RootState } from './createAppStore';
 export function observeState<T>(
   store: AppStore,
   selectValue: (state: RootState) => T,
-  onChange: (value: T) => void,
+  onChange: (value: T, previousValue: T) => void,
 ): () => void {
-  let previousValue = selectValue(store.getState());
+  let value = selectValue(store.getState());
   return store.subscribe(() => {
-    const value = selectValue(store.getState());
-    if (value === previousValue) return;
-    previousValue = value;
-    onChange(value);
+    const previousValue = value;
+    value = selectValue(store.getState());
+    if (value !== previousValue) onChange(value, previousValue);
   });
 }

@@ -1,8 +1,9 @@
 import { type ReactElement, useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { useIsInteractive } from '../../hooks/useIsInteractive';
-import { radii } from '../../theme/metrics';
+import { PAGE_PADDING, radii } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
 import { Icon, type IconName } from '../Icon';
 import { Fill, Row } from '../layout/Stack';
@@ -12,6 +13,7 @@ import { Touchable } from '../Touchable';
 
 const VISIBLE_MS = 4_000;
 const VISIBLE_WITH_ACTION_MS = 7_000;
+const TOP_OFFSET = 2;
 /** Clears the tab bar and the main button of a footer. */
 const BOTTOM_OFFSET = 76;
 
@@ -23,11 +25,19 @@ export interface ToastContent {
   action?: { label: string; onPress: () => void };
 }
 
+let visibleContent: ToastContent | null = null;
+
+function clearVisibleContent(): void {
+  visibleContent = null;
+}
+
 export function showToast(content: ToastContent): void {
   Toast.show({
     type: 'app',
     props: content,
     visibilityTime: content.action ? VISIBLE_WITH_ACTION_MS : VISIBLE_MS,
+    onShow: () => (visibleContent = content),
+    onHide: clearVisibleContent,
   });
 }
 
@@ -84,22 +94,47 @@ const TOAST_CONFIG = {
   app: ({ isVisible, props }: ToastConfigParams<ToastContent>) => isVisible && <ToastCard {...props} />,
 };
 
-export function ToastHost(): ReactElement {
+interface ToastHostProps {
+  position: 'top' | 'bottom';
+  /** The width at the left of the safe area that a toast leaves uncovered. */
+  leftOffset: number;
+}
+
+export function ToastHost({ position, leftOffset }: ToastHostProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
+
+  useEffect(() => clearVisibleContent, []);
+  // The library reads `position` only when a toast is shown.
+  useEffect(() => {
+    if (visibleContent) showToast(visibleContent);
+  }, [position]);
+
   return (
-    <Toast
-      config={TOAST_CONFIG}
-      type="app"
-      position="bottom"
-      bottomOffset={BOTTOM_OFFSET + bottomInset}
-      avoidKeyboard={false}
-    />
+    <View style={[styles.host, { left: insets.left + leftOffset, right: insets.right }]}>
+      <Toast
+        config={TOAST_CONFIG}
+        type="app"
+        position={position}
+        topOffset={TOP_OFFSET + insets.top}
+        bottomOffset={BOTTOM_OFFSET + bottomInset}
+        avoidKeyboard={false}
+      />
+    </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  host: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    marginHorizontal: PAGE_PADDING,
+    pointerEvents: 'box-none',
+  },
   card: {
-    width: '92%',
+    width: '100%',
     maxWidth: 480,
     minHeight: 56,
     paddingHorizontal: 12,

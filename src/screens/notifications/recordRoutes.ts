@@ -1,5 +1,5 @@
 import { StackActions } from '@react-navigation/native';
-import { navigationRef } from '../../navigation/actions';
+import { findTopRoute, navigationRef } from '../../navigation/actions';
 import type { NotificationKind } from '../../services/api/schema';
 import { findNotificationKind, NOTIFICATION_KINDS } from '../../services/push/alertRules';
 import type { AlertTarget } from '../../services/push/PushGateway';
@@ -17,10 +17,9 @@ interface RecordReference {
 
 /** Returns the order, customer or ticket that the top screen shows. */
 export function findOpenRecord(): RecordReference | undefined {
-  const route = navigationRef.isReady() ? navigationRef.getCurrentRoute() : undefined;
+  const route = findTopRoute();
   const kind = NOTIFICATION_KINDS.find((candidate) => RECORD_ROUTES[candidate].name === route?.name);
-  const params = route?.params as Record<string, unknown> | undefined;
-  return kind && { kind, id: Number(params?.[RECORD_ROUTES[kind].idParam]) };
+  return kind && { kind, id: Number(route?.params?.[RECORD_ROUTES[kind].idParam]) };
 }
 
 export function isAboutRecord({ type, resourceId }: AlertTarget, { kind, id }: RecordReference): boolean {

@@ -8,7 +8,7 @@ import { useAppStore } from '../../store/hooks';
 import { observeState } from '../../store/observeState';
 
 /** No draft is sent by itself, so the ones that are ready are pointed out when the connection returns. */
-export function useDraftAlerts(): void {
+export function useReadyDraftsToast(): void {
   const store = useAppStore();
   const { getText } = useLocale();
 
