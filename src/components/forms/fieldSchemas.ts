@@ -34,3 +34,18 @@ export function buildAmountSchema({ isOptional = false } = {}): TextSchema {
 export function buildPercentSchema(): TextSchema {
   return buildTextSchema((text) => parsePercentInput(text).error && 'validation.percent');
 }
+
+interface IntegerRules {
+  min: number;
+  max: number;
+  errorKey: MessageKey;
+  isOptional?: boolean;
+}
+
+export function buildIntegerSchema({ min, max, errorKey, isOptional }: IntegerRules): TextSchema {
+  return buildTextSchema((text) => {
+    if (isOptional && text.trim() === '') return undefined;
+    const isValid = /^-?\d+$/.test(text.trim()) && Number(text) >= min && Number(text) <= max;
+    return isValid ? undefined : errorKey;
+  });
+}

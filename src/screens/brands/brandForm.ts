@@ -1,6 +1,6 @@
 import { type InferType, object } from 'yup';
 import { buildAmountSchema, buildNameSchema } from '../../components/forms/fieldSchemas';
-import { serializeAmountInput } from '../../components/forms/numberFields';
+import { serializeAmountInput } from '../../components/forms/numberSerialization';
 import type { Locale } from '../../locales/createLocale';
 import type { Brand, BrandPatch, NewBrand } from '../../services/api/schema';
 import { pickChangedFields } from '../../utils/pickChangedFields';

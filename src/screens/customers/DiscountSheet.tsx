@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import { object } from 'yup';
 import { buildPercentSchema } from '../../components/forms/fieldSchemas';
 import { FormNumberField } from '../../components/forms/FormNumberField';
-import { serializeNumberInput } from '../../components/forms/numberFields';
+import { serializeNumberInput } from '../../components/forms/numberSerialization';
 import { useGuardedClose } from '../../components/forms/useGuardedClose';
 import { Hint } from '../../components/Hint';
 import { ButtonRow } from '../../components/layout/ButtonRow';

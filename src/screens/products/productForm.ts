@@ -1,6 +1,11 @@
 import { array, number, object, type InferType, string } from 'yup';
-import { buildAmountSchema, buildNameSchema, buildTextSchema } from '../../components/forms/fieldSchemas';
-import { buildIntegerSchema, serializeAmountInput } from '../../components/forms/numberFields';
+import {
+  buildAmountSchema,
+  buildIntegerSchema,
+  buildNameSchema,
+  buildTextSchema,
+} from '../../components/forms/fieldSchemas';
+import { serializeAmountInput } from '../../components/forms/numberSerialization';
 import { parseEanInput } from '../../domain/barcodes';
 import type { ReferenceData } from '../../domain/catalog';
 import { MAX_LINE_QTY } from '../../domain/limits';

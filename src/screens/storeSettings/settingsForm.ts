@@ -1,6 +1,6 @@
 import { type InferType, object, string } from 'yup';
-import { buildNameSchema, buildPercentSchema } from '../../components/forms/fieldSchemas';
-import { buildIntegerSchema, serializeNumberInput } from '../../components/forms/numberFields';
+import { buildIntegerSchema, buildNameSchema, buildPercentSchema } from '../../components/forms/fieldSchemas';
+import { serializeNumberInput } from '../../components/forms/numberSerialization';
 import { parsePercentInput } from '../../domain/numberInput';
 import type { Locale } from '../../locales/createLocale';
 import type { PriceMode, StoreSettings, StoreSettingsPatch } from '../../services/api/schema';
