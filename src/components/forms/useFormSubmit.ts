@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { showFieldErrors } from './showFieldErrors';
@@ -15,12 +15,26 @@ export function useFormSubmit<TValues extends FieldValues>(
   saveValues: (values: TValues) => Promise<unknown>,
 ): FormSubmit {
   const [submitError, setSubmitError] = useState<unknown>(null);
-  const submitForm = form.handleSubmit(async (values) => {
+  // A second tap can arrive before the render that disables the button.
+  const isSavingRef = useRef(false);
+
+  async function submitValues(values: TValues): Promise<void> {
     Keyboard.dismiss();
     setSubmitError(null);
     await saveValues(values).catch((error: unknown) => {
       if (!showFieldErrors(form, error)) setSubmitError(error);
     });
-  });
+  }
+
+  async function submitForm(): Promise<void> {
+    if (isSavingRef.current) return;
+    isSavingRef.current = true;
+    try {
+      await form.handleSubmit(submitValues)();
+    } finally {
+      isSavingRef.current = false;
+    }
+  }
+
   return { submitForm, submitError };
 }

@@ -5,6 +5,7 @@ import { DeleteButton } from '../../components/DeleteButton';
 import { UploadProgress } from '../../components/files/UploadProgress';
 import { FieldFrame } from '../../components/forms/FieldFrame';
 import { FieldRow } from '../../components/forms/FieldRow';
+import { FormContent } from '../../components/forms/FormContent';
 import { FormSelectField } from '../../components/forms/FormFields';
 import { SaveFooter } from '../../components/forms/SaveFooter';
 import { useAdminFieldProps } from '../../components/forms/useAdminFieldProps';
@@ -13,7 +14,6 @@ import { useUnsavedChangesGuard } from '../../components/forms/useUnsavedChanges
 import { BackButton } from '../../components/layout/BackButton';
 import { QueryContent } from '../../components/layout/QueryContent';
 import { Screen } from '../../components/layout/Screen';
-import { ScrollContent } from '../../components/layout/ScrollContent';
 import { Row } from '../../components/layout/Stack';
 import { showToast } from '../../components/overlays/toast';
 import { PhotoSourceButtons } from '../../components/photos/PhotoSourceButtons';
@@ -110,7 +110,7 @@ function BannerEditor({ banners, bannerId }: { banners: Banner[]; bannerId?: num
       }
     >
       <ReadOnlyNotice />
-      <ScrollContent>
+      <FormContent isSaving={isSubmitting}>
         <FieldFrame
           label={getText('banners.image')}
           hint={isAdmin ? getText('banners.imageHint') : undefined}
@@ -149,7 +149,7 @@ function BannerEditor({ banners, bannerId }: { banners: Banner[]; bannerId?: num
             }))}
           />
         </FieldRow>
-      </ScrollContent>
+      </FormContent>
     </Screen>
   );
 }

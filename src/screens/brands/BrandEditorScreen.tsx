@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 import { Divider } from 'react-native-paper';
 import { DeleteButton } from '../../components/DeleteButton';
 import { FieldRow } from '../../components/forms/FieldRow';
+import { FormContent } from '../../components/forms/FormContent';
 import { FormTextField } from '../../components/forms/FormFields';
 import { FormNumberField } from '../../components/forms/FormNumberField';
 import { SaveFooter } from '../../components/forms/SaveFooter';
@@ -13,7 +14,6 @@ import { useUnsavedChangesGuard } from '../../components/forms/useUnsavedChanges
 import { Hint } from '../../components/Hint';
 import { BackButton } from '../../components/layout/BackButton';
 import { Screen } from '../../components/layout/Screen';
-import { ScrollContent } from '../../components/layout/ScrollContent';
 import { SectionHeader } from '../../components/layout/SectionHeader';
 import { showToast } from '../../components/overlays/toast';
 import { ReadOnlyNotice } from '../../components/ReadOnlyNotice';
@@ -96,7 +96,7 @@ export function BrandEditorScreen({ route }: StackScreenProps<'BrandEditor'>): R
       }
     >
       <ReadOnlyNotice />
-      <ScrollContent>
+      <FormContent isSaving={isSubmitting}>
         <FormTextField {...fieldProps} name="name" label={getText('products.name')} />
         <FormNumberField
           {...fieldProps}
@@ -122,7 +122,7 @@ export function BrandEditorScreen({ route }: StackScreenProps<'BrandEditor'>): R
           ))}
         </FieldRow>
         {brand && <DocumentsSection brandId={brand.id} />}
-      </ScrollContent>
+      </FormContent>
     </Screen>
   );
 }

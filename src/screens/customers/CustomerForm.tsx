@@ -1,12 +1,12 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
+import { FormContent } from '../../components/forms/FormContent';
 import { SaveFooter } from '../../components/forms/SaveFooter';
 import { useFormSubmit } from '../../components/forms/useFormSubmit';
 import { useUnsavedChangesGuard } from '../../components/forms/useUnsavedChangesGuard';
 import { BackButton } from '../../components/layout/BackButton';
 import { Screen } from '../../components/layout/Screen';
-import { ScrollContent } from '../../components/layout/ScrollContent';
 import { showToast } from '../../components/overlays/toast';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { Customer, NewCustomer } from '../../services/api/schema';
@@ -58,9 +58,9 @@ export function CustomerForm({
         <SaveFooter label={submitLabel} error={submitError} isLoading={isSubmitting} onPress={submitForm} />
       }
     >
-      <ScrollContent>
+      <FormContent isSaving={isSubmitting}>
         <CustomerFields form={form} />
-      </ScrollContent>
+      </FormContent>
     </Screen>
   );
 }

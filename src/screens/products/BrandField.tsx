@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { Button } from '../../components/Button';
 import { SearchableSelectField } from '../../components/forms/PickerField';
@@ -20,6 +20,13 @@ export function BrandField({ control }: { control: Control<ProductFormValues> })
     field: { value, onChange },
     fieldState,
   } = useController({ control, name: 'brandId' });
+  const onlyBrandId = brands.length === 1 ? brands[0]?.id : undefined;
+
+  // The store's first brand may be created while the editor is open.
+  useEffect(() => {
+    if (value === undefined && onlyBrandId !== undefined) onChange(onlyBrandId);
+  }, [onChange, onlyBrandId, value]);
+
   const Field = brands.length > MAX_DROPDOWN_OPTION_COUNT ? SearchableSelectField : SelectField;
   return (
     <Field

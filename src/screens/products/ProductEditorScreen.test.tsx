@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import {
   advanceClock,
   fillField,
@@ -45,6 +45,32 @@ describe('a new product', () => {
       },
     ]);
     expect(getButton(/^Picual 1 l/)).toBeOnTheScreen();
+  });
+
+  it('takes the first brand, created from its editor', async () => {
+    await openProductList({ brands: [], products: [] });
+    await fillNewProduct();
+    await pressButton('New brand');
+    await fillField('Name', 'Valdeluna');
+
+    await pressButton('Create brand');
+
+    expect(getButton('Brand: Valdeluna')).toBeOnTheScreen();
+  });
+
+  it('is sent once after a double tap', async () => {
+    const { faults } = await openProductList({ products: [] });
+    await fillNewProduct();
+    const button = getButton('Create product');
+
+    await runExternalEvent(() => {
+      fireEvent.press(button);
+      fireEvent.press(button);
+    });
+
+    expect(
+      faults.requests.filter(({ method, path }) => method === 'POST' && path === '/products'),
+    ).toHaveLength(1);
   });
 
   it('is saved once if the reply to its create is lost', async () => {

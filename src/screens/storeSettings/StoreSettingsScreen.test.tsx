@@ -23,6 +23,17 @@ describe('the store settings', () => {
     expect(screen.queryByRole('button', { name: 'Save changes' })).toBeNull();
   });
 
+  it('accept no edit during a slow save', async () => {
+    const { faults } = await openMenuScreen('Store settings');
+    await fillField('Proforma discount', '3');
+    faults.addFault({ method: 'PATCH', type: 'delay', delayMs: 5_000 });
+    await pressButton('Save changes');
+
+    await pressButton(/^Time zone/);
+
+    expect(screen.queryByLabelText('Search')).toBeNull();
+  });
+
   it('take a time zone from a searchable list', async () => {
     const { store } = await openMenuScreen('Store settings');
     await pressButton('Time zone: Madrid, Spain');

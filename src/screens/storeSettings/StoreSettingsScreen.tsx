@@ -2,6 +2,7 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { FormContent } from '../../components/forms/FormContent';
 import { FormTextField } from '../../components/forms/FormFields';
 import { FormNumberField } from '../../components/forms/FormNumberField';
 import { SaveFooter } from '../../components/forms/SaveFooter';
@@ -13,7 +14,6 @@ import { MenuBackButton } from '../../components/layout/BackButton';
 import { Card, RowGroup } from '../../components/layout/Card';
 import { CatalogScreenGate } from '../../components/layout/CatalogScreenGate';
 import { Screen } from '../../components/layout/Screen';
-import { ScrollContent } from '../../components/layout/ScrollContent';
 import { SectionHeader } from '../../components/layout/SectionHeader';
 import { ListRow } from '../../components/lists/ListRow';
 import { showToast } from '../../components/overlays/toast';
@@ -69,7 +69,7 @@ function StoreSettingsForm({ settings }: { settings: StoreSettings }): ReactElem
       }
     >
       <ReadOnlyNotice />
-      <ScrollContent>
+      <FormContent isSaving={isSubmitting}>
         <Card>
           <FormTextField
             {...fieldProps}
@@ -106,7 +106,7 @@ function StoreSettingsForm({ settings }: { settings: StoreSettings }): ReactElem
           />
         </Card>
         <RatesSection />
-      </ScrollContent>
+      </FormContent>
     </Screen>
   );
 }
