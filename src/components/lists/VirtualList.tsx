@@ -3,6 +3,7 @@ import { type ReactElement, useEffect, useRef } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { useScrollToFocusedInput } from '../../hooks/useScrollToFocusedInput';
 import { PAGE_PADDING } from '../../theme/metrics';
+import { ListCell } from './ListCell';
 import { useRefreshControl } from './useRefreshControl';
 
 export interface VirtualListProps<T> extends Omit<FlashListProps<T>, 'onRefresh'> {
@@ -26,6 +27,7 @@ export function VirtualList<T>({ onRefresh, filterKey, ...props }: VirtualListPr
   return (
     <FlashList
       ref={listRef}
+      CellRendererComponent={ListCell}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={CONTENT_POSITION}
       refreshControl={refreshControl}
