@@ -4,6 +4,8 @@ export const orders = defineMessages({
   en: {
     title: 'Order #%{number}',
     newOrder: 'New order',
+    newOrderShort: 'New order',
+    orderCount: { one: '1 order', other: '%{count} orders' },
     search: 'Customer or order number',
     emptyTitle: 'No orders yet',
     emptyMessage: 'Tap New order to take the first one.',
@@ -33,6 +35,8 @@ export const orders = defineMessages({
   es: {
     title: 'Pedido #%{number}',
     newOrder: 'Nuevo pedido',
+    newOrderShort: 'Nuevo',
+    orderCount: { one: '1 pedido', other: '%{count} pedidos' },
     search: 'Cliente o número de pedido',
     emptyTitle: 'Aún no hay pedidos',
     emptyMessage: 'Toca Nuevo pedido para tomar el primero.',

@@ -37,7 +37,7 @@ export function SalesCard({ salesByDay, isFromToday }: SalesCardProps): ReactEle
   const dailyCents = days.map(({ cents }) => cents);
   const totalCents = dailyCents.reduce((sum, cents) => sum + cents, 0);
   const axisMaxCents = calculateAxisMaxCents(dailyCents);
-  const selectedLabel = `${selectedDay.label} · ${getText('home.sales.orderCount', { count: selectedDay.orderCount })}`;
+  const selectedLabel = `${selectedDay.label} · ${getText('orders.orderCount', { count: selectedDay.orderCount })}`;
 
   function renderCaption(text: string | undefined): ReactElement {
     return (

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { ListRow } from '../../components/lists/ListRow';
+import { StyleSheet } from 'react-native';
+import { Fill, Row } from '../../components/layout/Stack';
 import { ProductThumbnail } from '../../components/ProductThumbnail';
 import { Text } from '../../components/Text';
 import { parseDecimal } from '../../domain/money';
@@ -15,23 +16,27 @@ export function OrderLineRow({ line }: { line: OrderLine }): ReactElement {
     locale,
   );
   return (
-    <ListRow
-      title={line.name}
-      subtitle={`${line.brandName} · ${line.sku}`}
-      leading={<ProductThumbnail productId={line.productId} size={44} />}
-      trailing={
-        <Text weight="bold" isNumeric>
-          {formatMoney(parseDecimal(line.lineTotal))}
-        </Text>
-      }
-    >
-      <Text variant="caption" color="primary">
-        <Text
-          variant="caption"
-          weight="semibold"
-        >{`${formatNumber(line.qty)} × ${formatMoney(parseDecimal(line.unitPrice))}`}</Text>
-        {` · ${source}`}
-      </Text>
-    </ListRow>
+    <Row gap={12} style={styles.row}>
+      <ProductThumbnail productId={line.productId} size={44} />
+      <Fill gap={2}>
+        <Text variant="item">{line.name}</Text>
+        <Text variant="caption" color="secondaryText">{`${line.brandName} · ${line.sku}`}</Text>
+        <Row>
+          <Fill>
+            <Text variant="caption" weight="semibold">
+              {`${formatNumber(line.qty)} × ${formatMoney(parseDecimal(line.unitPrice))}`}
+            </Text>
+            <Text variant="caption" color="primary">
+              {source}
+            </Text>
+          </Fill>
+          <Text weight="bold" isNumeric>
+            {formatMoney(parseDecimal(line.lineTotal))}
+          </Text>
+        </Row>
+      </Fill>
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({ row: { paddingHorizontal: 14, paddingVertical: 10 } });

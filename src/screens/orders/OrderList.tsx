@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { Chip } from '../../components/Chip';
 import { FilterChips } from '../../components/FilterChips';
 import { Column } from '../../components/layout/Stack';
@@ -7,12 +7,13 @@ import { CardSeparator } from '../../components/lists/CardSeparator';
 import { PagedList } from '../../components/lists/PagedList';
 import { OrderCard } from '../../components/OrderCard';
 import { SearchField } from '../../components/SearchField';
-import { Text } from '../../components/Text';
+import { calculateDayTotals } from '../../domain/dayTotals';
 import { ORDER_STATUSES } from '../../domain/enums';
 import { useDebouncedSearch } from '../../hooks/useDebouncedSearch';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useOrdersQuery } from '../../queries/orders';
 import type { OrderStatus, OrderSummary } from '../../services/api/schema';
+import { DayHeading } from './DayHeading';
 
 interface OrderListProps {
   date: string | undefined;
@@ -25,23 +26,21 @@ export function OrderList({ date, onClearDate }: OrderListProps): ReactElement {
   const [status, setStatus] = useState<OrderStatus | undefined>();
   const search = useDebouncedSearch(searchText);
   const query = useOrdersQuery({ search, status, date });
+  const dayTotals = useMemo(
+    () => calculateDayTotals(query.items ?? [], query.hasNextPage),
+    [query.hasNextPage, query.items],
+  );
   const filterKey = [search, status, date].join('');
   const statusOptions = [
     { value: undefined, label: getText('common.all') },
     ...ORDER_STATUSES.map((value) => ({ value, label: getText(`enums.orderStatus.${value}`) })),
   ];
 
-  function renderOrder({ item: order, index }: { item: OrderSummary; index: number }): ReactElement {
-    const day = formatDay(order.createdAt);
-    const previousOrder = query.items?.[index - 1];
-    const isFirstOfDay = !previousOrder || formatDay(previousOrder.createdAt) !== day;
+  function renderOrder({ item: order }: { item: OrderSummary }): ReactElement {
+    const totals = dayTotals.get(order.id);
     return (
       <Column>
-        {isFirstOfDay && (
-          <Text role="heading" variant="label">
-            {day}
-          </Text>
-        )}
+        {totals && <DayHeading timestamp={order.createdAt} totals={totals} />}
         <OrderCard order={order} />
       </Column>
     );

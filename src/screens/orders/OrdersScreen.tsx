@@ -42,7 +42,8 @@ export function OrdersScreen({ route, navigation: tabNavigation }: TabScreenProp
           <Button
             isCompact
             icon="plus"
-            label={getText('orders.newOrder')}
+            label={getText('orders.newOrderShort')}
+            accessibilityLabel={getText('orders.newOrder')}
             onPress={() => navigation.navigate('CustomerPicker')}
           />
           <NotificationBell />

@@ -24,7 +24,7 @@ export function TotalsCard({ totals }: { totals: Omit<OrderTotals, 'brands'> }):
   const total = formatMoney(totals.totalCents);
   return (
     <SummaryCard style={styles.card}>
-      {totals.proformaBasisPoints > 0 && (
+      {totals.proformaDiscountCents > 0 && (
         <>
           <AmountRow label={getText('orders.subtotal')} amount={formatMoney(totals.subtotalCents)} />
           <AmountRow
