@@ -55,7 +55,7 @@ export const notifications = defineMessages({
     markAllRead: 'Marcar todo leído',
     unread: 'Sin leer',
     earlierToday: 'Hoy',
-    emptyTitle: 'Todavía no hay avisos',
+    emptyTitle: 'Aún no hay avisos',
     emptyMessage: 'Cuando un cliente haga un pedido, se registre o escriba, lo verás aquí.',
     emptyFilterMessage: 'No hay ninguno de este tipo. Elige Todos para ver los demás.',
     permission: {

@@ -71,9 +71,9 @@ export const pushMessages = defineMessages({
     failedMessage: 'Tu texto sigue aquí. Si lo envías de nuevo no se repetirá.',
     alreadySentTitle: 'El texto anterior sí se envió',
     alreadySentMessage: 'Está en Enviados. Envía de nuevo solo si quieres un segundo aviso.',
-    noCustomersTitle: 'Todavía no hay clientes',
+    noCustomersTitle: 'Aún no hay clientes',
     noCustomersMessage: 'Añade primero un cliente. Después podrás enviar novedades y ofertas desde aquí.',
-    emptyTitle: 'Todavía no has enviado nada',
+    emptyTitle: 'Aún no has enviado nada',
     emptyMessage: 'Cuenta a tus clientes una oferta, una novedad o un cambio en el reparto.',
   },
 });

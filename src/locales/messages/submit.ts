@@ -26,7 +26,7 @@ export const submit = defineMessages({
     placed: 'Order placed',
     placedMessage: {
       one: 'The store has received its 1 line.',
-      other: 'The store has received all %{count} lines.',
+      other: 'The store has received its %{count} lines.',
     },
     viewOrder: 'View order',
     alreadyPlaced: 'This order had already reached the store',

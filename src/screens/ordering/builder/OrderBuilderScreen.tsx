@@ -1,6 +1,7 @@
 import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Screen } from '../../../components/layout/Screen';
+import { NotificationBell } from '../../../components/NotificationBell';
 import { hideToast } from '../../../components/overlays/toast';
 import { isDraftEmpty } from '../../../domain/draft';
 import { useIsTablet } from '../../../hooks/useIsTablet';
@@ -49,7 +50,7 @@ export function OrderBuilderScreen({ route, navigation }: StackScreenProps<'Orde
           <Screen
             title={customer.company}
             subtitle={describeCustomerTerms(customer, locale)}
-            actions={!isTablet && <SaveIndicator />}
+            actions={isTablet ? <NotificationBell /> : <SaveIndicator />}
             footer={!isTablet && summary}
           >
             <ProductBrowser draftId={draftId} customer={customer} />

@@ -5,19 +5,7 @@ import type { UnitPrice } from '../../../domain/pricing';
 import { useLocale } from '../../../locales/LocaleProvider';
 import type { Product } from '../../../services/api/schema';
 import { describePriceSource } from '../../orders/describePriceSource';
-
-const LOW_STOCK_THRESHOLD = 10;
-
-function StockText({ stock, qty }: { stock: number; qty: number }): ReactElement {
-  const { getText, formatNumber } = useLocale();
-  const values = { stock: formatNumber(stock) };
-  if (stock >= LOW_STOCK_THRESHOLD && stock >= qty) return <>{getText('ordering.inStock', values)}</>;
-  return (
-    <Text variant="caption" weight="semibold" color="warningText">
-      {getText(stock > 0 ? 'ordering.lowStock' : 'ordering.outOfStock', values)}
-    </Text>
-  );
-}
+import { StockText } from '../shared/StockText';
 
 interface ProductHeadingProps {
   product: Product;
@@ -28,9 +16,7 @@ interface ProductHeadingProps {
 export function ProductHeading({ product, qty, brandName }: ProductHeadingProps): ReactElement {
   return (
     <View>
-      <Text variant="item" numberOfLines={3}>
-        {product.name}
-      </Text>
+      <Text variant="item">{product.name}</Text>
       <Text variant="caption" color="secondaryText">
         {[brandName, product.sku].filter(Boolean).join(' · ')}
         {product.stock !== null && (

@@ -9,6 +9,7 @@ import { useLocale } from '../../../locales/LocaleProvider';
 import { createThemedStyles } from '../../../theme/theme';
 import { describePriceSource } from '../../orders/describePriceSource';
 import { QuantityStepper } from '../shared/QuantityStepper';
+import { StockText } from '../shared/StockText';
 import { useLineEditor } from '../shared/useLineEditor';
 
 interface LineRowProps<T> {
@@ -31,9 +32,7 @@ export const PricedLineRow = memo(function PricedLineRow({
       <Fill gap={2}>
         <Row>
           <Fill>
-            <Text weight="semibold" numberOfLines={2}>
-              {product.name}
-            </Text>
+            <Text weight="semibold">{product.name}</Text>
           </Fill>
           <Text weight="bold" isNumeric>
             {formatMoney(lineTotalCents)}
@@ -47,6 +46,9 @@ export const PricedLineRow = memo(function PricedLineRow({
             <Text variant="caption" color="primary">
               {describePriceSource(price, locale)}
             </Text>
+            {product.stock !== null && product.stock < line.qty && (
+              <StockText stock={product.stock} qty={line.qty} />
+            )}
             {previousUnitPriceCents !== null && (
               <Text variant="caption" weight="semibold" color="warningText">
                 {getText('ordering.previousPrice', { price: formatMoney(previousUnitPriceCents) })}

@@ -4,9 +4,11 @@ import { StateMessage } from '../../../components/layout/StateMessage';
 import { VirtualList } from '../../../components/lists/VirtualList';
 import type { FlaggedLine, PricedDraft, PricedLine } from '../../../domain/draftPricing';
 import type { BrandProgress } from '../../../domain/totals';
+import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
 import { useLocale } from '../../../locales/LocaleProvider';
 import { radii } from '../../../theme/metrics';
 import { createThemedStyles } from '../../../theme/theme';
+import { TotalsCard } from '../../orders/TotalsCard';
 import { BrandMinimumBar } from '../shared/BrandMinimumBar';
 import { DeliveryFields } from './DeliveryFields';
 import { FlaggedLineRow, PricedLineRow } from './ReviewLineRow';
@@ -26,6 +28,7 @@ export function ReviewList({ pricedDraft }: { pricedDraft: PricedDraft }): React
   const { draft, customer, deliveryZone } = pricedDraft;
   const styles = useStyles();
   const { getText } = useLocale();
+  const isShortWindow = useIsShortWindow();
 
   function renderItem({ item }: { item: ReviewItem }): ReactElement {
     if (!('line' in item))
@@ -55,12 +58,15 @@ export function ReviewList({ pricedDraft }: { pricedDraft: PricedDraft }): React
         />
       }
       ListFooterComponent={
-        <DeliveryFields
-          draftId={draft.id}
-          zone={deliveryZone}
-          allowedZones={customer.allowedZones}
-          note={draft.note}
-        />
+        <>
+          <DeliveryFields
+            draftId={draft.id}
+            zone={deliveryZone}
+            allowedZones={customer.allowedZones}
+            note={draft.note}
+          />
+          {isShortWindow && <TotalsCard totals={pricedDraft.totals} />}
+        </>
       }
     />
   );

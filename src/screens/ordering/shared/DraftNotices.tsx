@@ -8,11 +8,12 @@ import { selectIsSubmitting } from '../../../store/drafts/selectors';
 import { acceptPrices } from '../../../store/drafts/slice';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { SaveFailedNotice } from '../../drafts/SaveFailedNotice';
+import { PendingCustomerNotice } from './PendingCustomerNotice';
 import { buildPriceChangeConfirmation } from './submitConfirmations';
 
-/** Points out a failed save, an unanswered submit and changed prices. */
+/** Points out a failed save, a pending customer, an unanswered submit and changed prices. */
 export function DraftNotices({ pricedDraft }: { pricedDraft: PricedDraft }): ReactElement {
-  const { draft, repricedLines } = pricedDraft;
+  const { draft, customer, repricedLines } = pricedDraft;
   const locale = useLocale();
   const { getText } = locale;
   const dispatch = useAppDispatch();
@@ -30,6 +31,7 @@ export function DraftNotices({ pricedDraft }: { pricedDraft: PricedDraft }): Rea
   return (
     <>
       <SaveFailedNotice />
+      <PendingCustomerNotice customer={customer} />
       {draft.isPossiblySubmitted && !isSubmitting && (
         <Notice
           tone="info"

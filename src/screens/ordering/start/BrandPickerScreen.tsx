@@ -6,7 +6,6 @@ import { Screen } from '../../../components/layout/Screen';
 import { ScrollContent } from '../../../components/layout/ScrollContent';
 import { SectionHeader } from '../../../components/layout/SectionHeader';
 import { StateMessage } from '../../../components/layout/StateMessage';
-import { Notice } from '../../../components/Notice';
 import { parseDecimal } from '../../../domain/money';
 import { useLocale } from '../../../locales/LocaleProvider';
 import type { StackScreenProps } from '../../../navigation/types';
@@ -19,9 +18,9 @@ import {
 } from '../../../store/catalog/selectors';
 import { selectDrafts } from '../../../store/drafts/selectors';
 import { useAppSelector } from '../../../store/hooks';
-import { ActivateButton } from '../../customers/ActivateButton';
 import { DraftRow } from '../../drafts/DraftRow';
 import { describeCustomerTerms } from '../shared/describeCustomerTerms';
+import { PendingCustomerNotice } from '../shared/PendingCustomerNotice';
 import { BrandRow } from './BrandRow';
 import { RepeatOrderCard } from './RepeatOrderCard';
 import { useStartDraft } from './useStartDraft';
@@ -61,14 +60,7 @@ function BrandChoices({ customer }: { customer: Customer }): ReactElement {
 
   return (
     <ScrollContent>
-      {customer.status === 'pending' && (
-        <Notice
-          tone="warning"
-          icon="account-clock-outline"
-          title={getText('ordering.blocker.customerPending')}
-          action={<ActivateButton customerId={customer.id} variant="text" />}
-        />
-      )}
+      <PendingCustomerNotice customer={customer} />
       {openDrafts.length > 0 && (
         <>
           <SectionHeader title={getText('drafts.toResume')} />
