@@ -14,9 +14,10 @@ import { useLocale } from '../locales/LocaleProvider';
 import { radii } from '../theme/metrics';
 import { createThemedStyles } from '../theme/theme';
 import { openTab, replaceRoutes } from './actions';
-import { MENU_DESTINATIONS, TAB_DESTINATIONS } from './destinations';
+import { type MENU_DESTINATIONS, TAB_DESTINATIONS } from './destinations';
 import { useDestinationBadge } from './useDestinationBadge';
 import { SIDE_MENU_WIDTH } from './useHasSideMenu';
+import { useMenuDestinations } from './useMenuDestinations';
 
 type Destination = (typeof TAB_DESTINATIONS | typeof MENU_DESTINATIONS)[number];
 
@@ -28,6 +29,7 @@ export function SideMenu({ selectedName }: { selectedName: string }): ReactEleme
   const insets = useSafeAreaInsets();
   const { displayName, storeName } = useIdentity();
   const getBadge = useDestinationBadge();
+  const menuDestinations = useMenuDestinations();
 
   function renderItem(
     { name, labelKey, icon, selectedIcon }: Destination,
@@ -68,7 +70,7 @@ export function SideMenu({ selectedName }: { selectedName: string }): ReactEleme
           renderItem(destination, () => openTab({ screen: destination.name })),
         )}
         <Divider style={styles.divider} />
-        {MENU_DESTINATIONS.map((destination) =>
+        {menuDestinations.map((destination) =>
           renderItem(destination, () =>
             replaceRoutes((routeName) => routeName === 'Tabs', [{ name: destination.name }]),
           ),
