@@ -1,5 +1,5 @@
-export type EanError = 'invalid' | 'invalid_length' | 'invalid_check_digit';
-export type EanInput = { value: string; error?: undefined } | { value?: undefined; error: EanError };
+type EanError = 'invalid' | 'invalid_length' | 'invalid_check_digit';
+type EanInput = { value: string; error?: undefined } | { value?: undefined; error: EanError };
 
 const GTIN_LENGTH = 14;
 const UPC_A_LENGTH = 12;

@@ -1,7 +1,7 @@
 import type { Order } from '../services/api/schema';
 import type { DraftOrder, LineQuantity } from './draft';
 
-export interface QuantityDifference extends Omit<LineQuantity, 'qty'> {
+interface QuantityDifference extends Omit<LineQuantity, 'qty'> {
   orderedQty: number;
   draftQty: number;
 }

@@ -1,7 +1,7 @@
 import { MAX_LINE_QTY, MAX_PRICE_CENTS } from './limits';
 import { BASIS_POINTS_PER_WHOLE, parseDecimal } from './money';
 
-export type NumberInputError = 'required' | 'invalid' | 'ambiguous_number' | 'out_of_range';
+type NumberInputError = 'required' | 'invalid' | 'ambiguous_number' | 'out_of_range';
 export type NumberInput =
   { value: number; error?: undefined } | { value?: undefined; error: NumberInputError };
 

@@ -1,6 +1,5 @@
-export type StoreUrlError = 'required' | 'insecure' | 'invalid';
-export type StoreUrlInput =
-  { value: string; error?: undefined } | { value?: undefined; error: StoreUrlError };
+type StoreUrlError = 'required' | 'insecure' | 'invalid';
+type StoreUrlInput = { value: string; error?: undefined } | { value?: undefined; error: StoreUrlError };
 
 /** Returns the canonical https form of a typed store address, without a trailing slash. */
 export function parseStoreUrl(text: string): StoreUrlInput {

@@ -20,7 +20,7 @@ export interface OrderTotals {
   totalCents: number;
 }
 
-export interface TotalsInput {
+interface TotalsInput {
   lines: readonly { brandId: number; lineTotalCents: number }[];
   customer: Pick<Customer, 'zone' | 'paymentMethod'>;
   brandsById: ReadonlyMap<number, Brand>;

@@ -1,7 +1,7 @@
 import { createRequiredContext } from '../utils/createRequiredContext';
 import type { AuthController } from './authController';
 
-export interface AuthActions extends Pick<AuthController, 'beginSignIn' | 'completeSignIn' | 'signOut'> {
+interface AuthActions extends Pick<AuthController, 'beginSignIn' | 'completeSignIn' | 'signOut'> {
   startDemo: () => Promise<void>;
   exitDemo: () => void;
 }

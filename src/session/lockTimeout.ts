@@ -3,7 +3,7 @@ const LOCK_TIMEOUT_MS = LOCK_TIMEOUT_MINUTES * 60_000;
 /** Network time corrects the wall clock by less than this. */
 const CLOCK_TOLERANCE_MS = 2_000;
 
-export interface ClockReading {
+interface ClockReading {
   /** Runs while the device sleeps, but the user can set it. */
   wallMs: number;
   /** Cannot be set, but pauses while the device sleeps. */

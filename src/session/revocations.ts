@@ -17,7 +17,7 @@ interface Revocation {
  * The revocation token of each sign-in that its store may still accept. It is added at sign-in,
  * so it is there however the sign-in ends: by a sign-out, a kill during lock setup or a reinstall.
  */
-export interface RevocationList {
+interface RevocationList {
   addRevocation: (revocation: Revocation) => Promise<void>;
   /** Revokes each sign-in but the current one. Resolves to false if any is still pending. */
   revokeEndedSignIns: (getCurrentConnectionId: () => string | undefined) => Promise<boolean>;
