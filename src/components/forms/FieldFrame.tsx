@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { type StyleProp, type ViewStyle } from 'react-native';
+import { useVoiceOverAnnouncement } from '../../hooks/useVoiceOverAnnouncement';
 import { radii } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
 import { Icon, type IconName } from '../Icon';
@@ -23,6 +24,7 @@ export function FieldFrame({
   style,
   children,
 }: FieldProps & { children: ReactNode }): ReactElement {
+  useVoiceOverAnnouncement(error && `${label}: ${error}`);
   return (
     <Column gap={6} style={style}>
       <Text variant="label" color={error === undefined ? 'secondaryText' : 'error'}>

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { fillField, getButton, pressButton, pressControl } from '../../../test/app/actions';
 import { launchToCustomerDetail } from '../../../test/app/customers';
 import { buildBrand, buildCategory, buildCustomer, buildDraft, buildDraftLine } from '../../../test/builders';
@@ -35,6 +36,16 @@ describe('a discount', () => {
 
     expect(screen.getByText(/^Enter a percentage from 0 to 100/)).toBeOnTheScreen();
     expect(store.data.customers[0].brandDiscounts).toEqual([{ brandId: 1, percent: '8.00' }]);
+  });
+
+  it('has its error announced on iOS only, where live regions are ignored', async () => {
+    const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibilityWithOptions').mockClear();
+    await openBrandDiscount();
+
+    await saveDiscount('101');
+
+    const isAnnounced = announce.mock.calls.some(([text]) => text.startsWith('Discount: Enter a percentage'));
+    expect(isAnnounced).toBe(Platform.OS === 'ios');
   });
 
   it('is not discarded without a question', async () => {

@@ -1,5 +1,6 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { Button } from '../../components/Button';
+import { ErrorNotice } from '../../components/ErrorNotice';
 import { Card } from '../../components/layout/Card';
 import { Notice } from '../../components/Notice';
 import { useLocale } from '../../locales/LocaleProvider';
@@ -18,7 +19,7 @@ interface CodeFormProps {
 
 /** The form of one emailed code. A new code needs a new `key`. */
 export function CodeForm({ isResent, onVerify, onResend }: CodeFormProps): ReactElement {
-  const { getText, describeError } = useLocale();
+  const { getText } = useLocale();
   const [code, setCode] = useState('');
   const [error, setError] = useState<unknown>(null);
   const [isExpired, setIsExpired] = useState(false);
@@ -73,7 +74,7 @@ export function CodeForm({ isResent, onVerify, onResend }: CodeFormProps): React
           onChange={handleCodeChange}
         />
       )}
-      {error !== null && !isWrongCode && <Notice tone="danger" title={describeError(error)} />}
+      {!isWrongCode && <ErrorNotice error={error} />}
       {!isExpired && (
         <Button
           label={getText('login.code.verify')}

@@ -4,11 +4,11 @@ import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { object } from 'yup';
 import { Button } from '../../components/Button';
+import { ErrorNotice } from '../../components/ErrorNotice';
 import { buildNameSchema, buildTextSchema } from '../../components/forms/fieldSchemas';
 import { FormTextField } from '../../components/forms/FormFields';
 import { IconButton } from '../../components/IconButton';
 import { Card } from '../../components/layout/Card';
-import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { parseStoreUrl } from '../../domain/storeUrl';
 import { useLocale } from '../../locales/LocaleProvider';
@@ -32,7 +32,7 @@ interface LoginFormProps {
 }
 
 export function LoginForm({ initialDetails, onSubmit }: LoginFormProps): ReactElement {
-  const { getText, describeError } = useLocale();
+  const { getText } = useLocale();
   const [signInError, setSignInError] = useState<unknown>(null);
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
   const [isHelpVisible, setIsHelpVisible] = useState(false);
@@ -104,7 +104,7 @@ export function LoginForm({ initialDetails, onSubmit }: LoginFormProps): ReactEl
         style={styles.help}
       />
       {isHelpVisible && <Text color="secondaryText">{getText('login.passwordAnswer')}</Text>}
-      {signInError !== null && <Notice tone="danger" title={describeError(signInError)} />}
+      <ErrorNotice error={signInError} />
       <Button
         label={getText('login.signIn')}
         isDisabled={formState.errors.storeUrl !== undefined}
