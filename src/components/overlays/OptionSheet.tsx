@@ -1,15 +1,8 @@
-import { type ReactElement, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { normalizeSearchText, searchRecords } from '../../domain/search';
-import { useLocale } from '../../locales/LocaleProvider';
-import { Icon } from '../Icon';
-import { Fill, Row } from '../layout/Stack';
-import { NoMatchesMessage } from '../layout/StateMessage';
-import { VirtualList } from '../lists/VirtualList';
+import { type ReactElement } from 'react';
+import { View } from 'react-native';
+import { OptionRow } from '../lists/OptionRow';
+import { SearchableOptions } from '../lists/SearchableOptions';
 import type { Option } from '../Option';
-import { SearchField } from '../SearchField';
-import { Text } from '../Text';
-import { Touchable } from '../Touchable';
 import { Sheet } from './Sheet';
 
 const MAX_OPTION_COUNT_WITHOUT_SEARCH = 8;
@@ -23,33 +16,6 @@ interface OptionSheetProps<T> {
   onClose: () => void;
 }
 
-interface SearchableOptionsProps<T> {
-  options: readonly Option<T>[];
-  renderOption: (option: Option<T>) => ReactElement;
-}
-
-function SearchableOptions<T>({ options, renderOption }: SearchableOptionsProps<T>): ReactElement {
-  const { getText } = useLocale();
-  const [query, setQuery] = useState('');
-  const searchableOptions = useMemo(
-    () => options.map((option) => ({ ...option, searchText: normalizeSearchText(option.label) })),
-    [options],
-  );
-
-  return (
-    <>
-      <SearchField placeholder={getText('common.search')} value={query} onChange={setQuery} />
-      <VirtualList
-        data={searchRecords(searchableOptions, query)}
-        filterKey={query}
-        keyExtractor={(option) => String(option.value)}
-        renderItem={({ item }) => renderOption(item)}
-        ListEmptyComponent={NoMatchesMessage}
-      />
-    </>
-  );
-}
-
 /** Picks one of any number of options. A long list gets a search field. */
 export function OptionSheet<T>({
   title,
@@ -59,22 +25,17 @@ export function OptionSheet<T>({
   onClose,
 }: OptionSheetProps<T>): ReactElement {
   function renderOption(option: Option<T>): ReactElement {
-    const isSelected = option.value === value;
     const selectOption = (): void => {
       onClose();
       onSelect(option.value);
     };
     return (
-      <Touchable role="radio" aria-checked={isSelected} onPress={selectOption}>
-        <Row gap={12} style={styles.option}>
-          <Icon name={isSelected ? 'radiobox-marked' : 'radiobox-blank'} />
-          <Fill>
-            <Text variant="item" weight={isSelected ? 'bold' : 'medium'}>
-              {option.label}
-            </Text>
-          </Fill>
-        </Row>
-      </Touchable>
+      <OptionRow
+        role="radio"
+        label={option.label}
+        isSelected={option.value === value}
+        onPress={selectOption}
+      />
     );
   }
 
@@ -95,5 +56,3 @@ export function OptionSheet<T>({
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ option: { paddingVertical: 13 } });

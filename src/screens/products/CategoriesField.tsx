@@ -1,20 +1,15 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { type Control, useController, useFormState } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { PickerField } from '../../components/forms/PickerField';
-import { Icon } from '../../components/Icon';
 import { ButtonRow } from '../../components/layout/ButtonRow';
-import { Fill, Row } from '../../components/layout/Stack';
-import { NoMatchesMessage, StateMessage } from '../../components/layout/StateMessage';
-import { VirtualList } from '../../components/lists/VirtualList';
+import { StateMessage } from '../../components/layout/StateMessage';
+import { OptionRow } from '../../components/lists/OptionRow';
+import { SearchableOptions } from '../../components/lists/SearchableOptions';
+import type { Option } from '../../components/Option';
 import { Sheet } from '../../components/overlays/Sheet';
-import { SearchField } from '../../components/SearchField';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
 import { WriteButton } from '../../components/WriteButton';
-import { type CategoryNode, formatCategoryPath } from '../../domain/categoryTree';
-import { useSearchResults } from '../../hooks/useSearchResults';
+import { formatCategoryPath } from '../../domain/categoryTree';
 import { useLocale } from '../../locales/LocaleProvider';
 import { selectCategories, selectCategoryTree } from '../../store/catalog/selectors';
 import { useAppSelector } from '../../store/hooks';
@@ -29,26 +24,16 @@ interface CategoryChecklistProps {
 function CategoryChecklist({ selectedIds, onChange }: CategoryChecklistProps): ReactElement {
   const { getText } = useLocale();
   const tree = useAppSelector(selectCategoryTree);
-  const [query, setQuery] = useState('');
-  const matches = useSearchResults(tree, formatCategoryPath, query);
+  const options = useMemo(
+    () => tree.map((node) => ({ value: node.category.id, label: formatCategoryPath(node) })),
+    [tree],
+  );
 
-  function renderRow({ item: node }: { item: CategoryNode }): ReactElement {
-    const { id } = node.category;
+  function renderOption({ value: id, label }: Option<number>): ReactElement {
     const isSelected = selectedIds.includes(id);
     const toggleCategory = (): void =>
       onChange(isSelected ? selectedIds.filter((selectedId) => selectedId !== id) : [...selectedIds, id]);
-    return (
-      <Touchable role="checkbox" aria-checked={isSelected} onPress={toggleCategory}>
-        <Row gap={12} style={styles.row}>
-          <Icon name={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'} />
-          <Fill>
-            <Text variant="item" weight={isSelected ? 'bold' : 'medium'}>
-              {formatCategoryPath(node)}
-            </Text>
-          </Fill>
-        </Row>
-      </Touchable>
-    );
+    return <OptionRow role="checkbox" label={label} isSelected={isSelected} onPress={toggleCategory} />;
   }
 
   if (tree.length === 0)
@@ -59,18 +44,7 @@ function CategoryChecklist({ selectedIds, onChange }: CategoryChecklistProps): R
         message={getText('categories.emptyMessage')}
       />
     );
-  return (
-    <>
-      <SearchField placeholder={getText('common.search')} value={query} onChange={setQuery} />
-      <VirtualList
-        data={matches}
-        filterKey={query}
-        keyExtractor={({ category }) => String(category.id)}
-        renderItem={renderRow}
-        ListEmptyComponent={NoMatchesMessage}
-      />
-    </>
-  );
+  return <SearchableOptions options={options} renderOption={renderOption} />;
 }
 
 export function CategoriesField({ control }: { control: Control<ProductFormValues> }): ReactElement {
@@ -119,5 +93,3 @@ export function CategoriesField({ control }: { control: Control<ProductFormValue
     </>
   );
 }
-
-const styles = StyleSheet.create({ row: { paddingVertical: 13 } });
