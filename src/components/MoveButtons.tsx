@@ -26,14 +26,14 @@ export function MoveButtons({
       <IconButton
         icon="arrow-up"
         color="primary"
-        label={getText('photos.moveUp', { name: itemName })}
+        label={getText('common.moveUp', { name: itemName })}
         isDisabled={isDisabled || index === 0}
         onPress={() => onMove(index, index - 1)}
       />
       <IconButton
         icon="arrow-down"
         color="primary"
-        label={getText('photos.moveDown', { name: itemName })}
+        label={getText('common.moveDown', { name: itemName })}
         isDisabled={isDisabled || index === itemCount - 1}
         onPress={() => onMove(index, index + 1)}
       />

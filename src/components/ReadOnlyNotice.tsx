@@ -13,8 +13,8 @@ export function ReadOnlyNotice(): ReactElement | null {
     <Notice
       tone="info"
       icon="lock-outline"
-      title={getText('storeSettings.readOnly')}
-      message={getText('storeSettings.readOnlyHint')}
+      title={getText('common.readOnly')}
+      message={getText('common.readOnlyHint')}
       style={styles.notice}
     />
   );

@@ -72,7 +72,7 @@ export function NameSheet({
       <FormTextField
         control={form.control}
         name="name"
-        label={getText('products.name')}
+        label={getText('common.name')}
         autoFocus={initialName === ''}
       />
       {children}

@@ -17,7 +17,6 @@ export const brands = defineMessages({
     sameAsGeneral: 'General',
     delete: 'Delete brand',
     deleteTitle: 'Delete the brand “%{name}”?',
-    deleteMessage: 'It can be deleted only if nothing uses it. This cannot be undone.',
     inUse: 'Not deleted: this brand still has products, customer discounts or documents.',
     documents: {
       title: 'Documents',
@@ -53,7 +52,6 @@ export const brands = defineMessages({
     sameAsGeneral: 'General',
     delete: 'Eliminar marca',
     deleteTitle: '¿Eliminar la marca «%{name}»?',
-    deleteMessage: 'Solo se puede eliminar si no está en uso. No se puede deshacer.',
     inUse: 'No se ha eliminado: la marca aún tiene productos, descuentos o documentos.',
     documents: {
       title: 'Documentos',

@@ -14,7 +14,6 @@ export const categories = defineMessages({
     emptyMessage: 'Add some to group the products while you take an order.',
     delete: 'Delete category',
     deleteTitle: 'Delete the category “%{name}”?',
-    deleteMessage: 'It can be deleted only if nothing uses it. This cannot be undone.',
     inUse: 'Not deleted: a product, subcategory, discount or banner still uses this category.',
   },
   es: {
@@ -30,7 +29,6 @@ export const categories = defineMessages({
     emptyMessage: 'Añade alguna para agrupar los productos al hacer un pedido.',
     delete: 'Eliminar categoría',
     deleteTitle: '¿Eliminar la categoría «%{name}»?',
-    deleteMessage: 'Solo se puede eliminar si no está en uso. No se puede deshacer.',
     inUse: 'No se ha eliminado: aún la usa un producto, una subcategoría, un descuento o un banner.',
   },
 });

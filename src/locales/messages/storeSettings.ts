@@ -2,8 +2,6 @@ import { defineMessages } from '../defineMessages';
 
 export const storeSettings = defineMessages({
   en: {
-    readOnly: 'View only',
-    readOnlyHint: 'Only an administrator can change this.',
     saved: 'Settings saved',
     storeName: 'Store name',
     timeZone: 'Time zone',
@@ -40,13 +38,10 @@ export const storeSettings = defineMessages({
       customerCount: { one: '1 customer', other: '%{count} customers' },
       delete: 'Delete rate',
       deleteTitle: 'Delete the rate “%{name}”?',
-      deleteMessage: 'It can be deleted only if nothing uses it. This cannot be undone.',
       inUse: 'Not deleted: a customer or a product’s price still uses this rate.',
     },
   },
   es: {
-    readOnly: 'Solo lectura',
-    readOnlyHint: 'Solo un administrador puede cambiar esto.',
     saved: 'Ajustes guardados',
     storeName: 'Nombre de la tienda',
     timeZone: 'Zona horaria',
@@ -84,7 +79,6 @@ export const storeSettings = defineMessages({
       customerCount: { one: '1 cliente', other: '%{count} clientes' },
       delete: 'Eliminar tarifa',
       deleteTitle: '¿Eliminar la tarifa «%{name}»?',
-      deleteMessage: 'Solo se puede eliminar si no está en uso. No se puede deshacer.',
       inUse: 'No se ha eliminado: aún la usa un cliente o el precio de un producto.',
     },
   },

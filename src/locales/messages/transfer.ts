@@ -74,7 +74,6 @@ export const transfer = defineMessages({
     rowRanges: 'Rows %{ranges}',
     row: 'Row %{number}',
     blank: 'blank',
-    showMore: 'Show more',
     notListed: 'And %{number} more, not listed here.',
     confirm: {
       products: { one: 'Import 1 product', other: 'Import %{number} products' },
@@ -168,7 +167,6 @@ export const transfer = defineMessages({
     rowRanges: 'Filas %{ranges}',
     row: 'Fila %{number}',
     blank: 'en blanco',
-    showMore: 'Ver más',
     notListed: 'Y %{number} más que no se muestran aquí.',
     confirm: {
       products: { one: 'Importar 1 producto', other: 'Importar %{number} productos' },

@@ -66,7 +66,7 @@ export function BannerTargetFields({
       ) : (
         <SearchableSelectField
           label={getText(`banners.targetTypes.${targetType}`)}
-          placeholder={getText('products.choose')}
+          placeholder={getText('common.choose')}
           options={options}
           value={target}
           onChange={setTarget}

@@ -77,7 +77,7 @@ export function BrandEditorScreen({ route }: StackScreenProps<'BrandEditor'>): R
             label={getText('brands.delete')}
             confirmation={{
               title: getText('brands.deleteTitle', { name: brand.name }),
-              message: getText('brands.deleteMessage'),
+              message: getText('common.deleteIfUnused'),
             }}
             inUseMessage={getText('brands.inUse')}
             onDelete={() => deleteMutation.mutateAsync(brand.id).then(() => closeEditor())}
@@ -97,7 +97,7 @@ export function BrandEditorScreen({ route }: StackScreenProps<'BrandEditor'>): R
     >
       <ReadOnlyNotice />
       <FormContent isSaving={isSubmitting}>
-        <FormTextField {...fieldProps} name="name" label={getText('products.name')} />
+        <FormTextField {...fieldProps} name="name" label={getText('common.name')} />
         <FormNumberField
           {...fieldProps}
           name="minOrder"

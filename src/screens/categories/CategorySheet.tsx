@@ -45,7 +45,7 @@ export function CategorySheet({ category, onSave, onClose }: CategorySheetProps)
           label: getText('categories.delete'),
           confirmation: {
             title: getText('categories.deleteTitle', { name: category.name }),
-            message: getText('categories.deleteMessage'),
+            message: getText('common.deleteIfUnused'),
           },
           inUseMessage: getText('categories.inUse'),
           onDelete: () => deleteMutation.mutateAsync(category.id).then(onClose),

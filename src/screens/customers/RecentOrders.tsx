@@ -59,7 +59,7 @@ function OrderRows({ customerId }: { customerId: number }): ReactElement {
       {(visibleCount < orders.length || query.hasNextPage) && (
         <Button
           variant="text"
-          label={getText('transfer.showMore')}
+          label={getText('common.showMore')}
           isLoading={query.isLoadingNextPage}
           onPress={showMoreOrders}
         />

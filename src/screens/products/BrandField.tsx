@@ -31,7 +31,7 @@ export function BrandField({ control }: { control: Control<ProductFormValues> })
   return (
     <Field
       label={getText('products.brand')}
-      placeholder={getText('products.choose')}
+      placeholder={getText('common.choose')}
       options={brands.map(({ id, name }) => ({ value: id, label: name }))}
       value={value}
       onChange={onChange}

@@ -63,7 +63,7 @@ export function ProductFormFields({ control, product }: ProductFormFieldsProps):
 
   return (
     <>
-      <FormTextField control={control} name="name" label={getText('products.name')} />
+      <FormTextField control={control} name="name" label={getText('common.name')} />
       <CodeFields control={control} />
       <FieldRow>
         <BrandField control={control} />

@@ -33,7 +33,7 @@ function RateSheet({ rate, onClose }: { rate: Rate | undefined; onClose: () => v
           label: getText('storeSettings.rates.delete'),
           confirmation: {
             title: getText('storeSettings.rates.deleteTitle', { name: rate.name }),
-            message: getText('storeSettings.rates.deleteMessage'),
+            message: getText('common.deleteIfUnused'),
           },
           inUseMessage: getText('storeSettings.rates.inUse'),
           onDelete: () => deleteMutation.mutateAsync(rate.id).then(onClose),

@@ -47,7 +47,7 @@ export function ReportSection<T>({
         {hasHiddenRows && (
           <Button
             variant="text"
-            label={getText('transfer.showMore')}
+            label={getText('common.showMore')}
             onPress={() => setVisibleCount(visibleCount + ROW_COUNT_STEP)}
           />
         )}
