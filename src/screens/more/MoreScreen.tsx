@@ -10,8 +10,8 @@ import { ListRow } from '../../components/lists/ListRow';
 import { NotificationBell } from '../../components/NotificationBell';
 import { useIdentity } from '../../hooks/useIdentity';
 import { useLocale } from '../../locales/LocaleProvider';
-import { MENU_DESTINATIONS } from '../../navigation/destinations';
 import { useDestinationBadge } from '../../navigation/useDestinationBadge';
+import { useMenuDestinations } from '../../navigation/useMenuDestinations';
 import { useSession } from '../../session/SessionProvider';
 
 export function MoreScreen(): ReactElement {
@@ -19,6 +19,7 @@ export function MoreScreen(): ReactElement {
   const { getText } = useLocale();
   const { role } = useSession().connection;
   const { displayName, storeName } = useIdentity();
+  const destinations = useMenuDestinations();
   const getBadge = useDestinationBadge();
 
   return (
@@ -32,7 +33,7 @@ export function MoreScreen(): ReactElement {
           />
         </RowGroup>
         <RowGroup>
-          {MENU_DESTINATIONS.map(({ name, labelKey, icon }) => (
+          {destinations.map(({ name, labelKey, icon }) => (
             <ListRow
               key={name}
               title={getText(labelKey)}

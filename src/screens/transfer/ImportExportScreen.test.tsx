@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { DEV_STORE_URL } from '../../../dev/storeUrl';
 import { pressButton, pressControl } from '../../../test/app/actions';
 import { goToMenuScreen, openMenuScreen } from '../../../test/app/catalog';
-import { launchFreshInstall } from '../../../test/app/launch';
+import { launchFreshInstall, launchSignedIn } from '../../../test/app/launch';
 import { buildAccount } from '../../../test/builders';
 import { DownloadError } from '../../services/device/files';
 
@@ -63,10 +63,13 @@ describe('the export of orders', () => {
 });
 
 describe('import and export', () => {
-  it('are declined for a manager', async () => {
-    await openImportExport({ accounts: [buildAccount({ role: 'shop_manager' })] });
+  it('are not offered to a manager', async () => {
+    await launchSignedIn({ accounts: [buildAccount({ role: 'shop_manager' })] });
 
-    expect(screen.getByText('Only for administrators')).toBeOnTheScreen();
+    await pressControl('tab', /^More/);
+
+    expect(screen.getByText('Store settings')).toBeOnTheScreen();
+    expect(screen.queryByText('Import and export')).toBeNull();
   });
 
   it('are declined after a 403', async () => {
