@@ -117,6 +117,18 @@ test('a large transparent PNG is stored at 2048 px and stays transparent', async
   expect(await inspectImage(app, image.src)).toEqual({ width: 2048, height: 1536, alpha: 0 });
 });
 
+// Chromium cannot decode HEIC. WebP is another format that the server refuses by content.
+test('a photo of another format that is named .jpg is converted to JPEG', async ({ app, store }) => {
+  await openFirstProduct(app, store);
+  const dataUrl = await app.evaluate(() => document.createElement('canvas').toDataURL('image/webp'));
+  const buffer = Buffer.from(dataUrl.split(',')[1], 'base64');
+  await chooseFile(app, 'Library', { name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
+
+  const [image] = await saveProductImages(app, store);
+
+  expect((await store.client.get(image.src)).headers['content-type']).toBe('image/jpeg');
+});
+
 test('a renamed non-image is refused', async ({ app, store }) => {
   await openFirstProduct(app, store);
 
