@@ -45,7 +45,7 @@ export const submit = defineMessages({
     confirmTitle: '¿Enviar este pedido?',
     offline: 'Sin conexión. El borrador queda guardado.',
     priceChangeCount: { one: 'Ha cambiado 1 precio', other: 'Han cambiado %{count} precios' },
-    seeChanges: 'Ver cambios',
+    seeChanges: 'Ver',
     acceptPrices: 'Entendido',
     pricesChangedTitle: 'Los precios han cambiado',
     pricesChangedMessage: 'Estos precios cambiaron después de añadir los productos.',

@@ -21,8 +21,9 @@ export function TotalsBar({ pricedDraft }: { pricedDraft: PricedDraft }): ReactE
   const navigation = useNavigation();
   const { getText, formatMoney } = useLocale();
   const isKeyboardVisible = useIsKeyboardVisible();
+  const isShortWindow = useIsShortWindow();
   // Above a small phone's keyboard, a bar would take the space of the row that is being edited.
-  const hasSpaceForBars = !(useIsShortWindow() && isKeyboardVisible);
+  const hasSpaceForBars = !(isShortWindow && isKeyboardVisible);
   const disabledReason = useDisabledReason(pricedDraft);
   const { isSubmitting, submitOrder } = useSubmitDraft(pricedDraft);
   const isReasonInBars = findSubmitBlocker(pricedDraft)?.type === 'belowMinimum';
@@ -36,7 +37,7 @@ export function TotalsBar({ pricedDraft }: { pricedDraft: PricedDraft }): ReactE
       {hasSpaceForBars && totals.brands.length > 0 && (
         <ScrollView
           persistentScrollbar
-          style={isKeyboardVisible ? styles.singleBar : styles.bars}
+          style={[styles.bars, isShortWindow && styles.shortBars, isKeyboardVisible && styles.singleBar]}
           contentContainerStyle={styles.barsContent}
         >
           {[...unmetBrands, ...metBrands].map((brand) => (
@@ -50,7 +51,7 @@ export function TotalsBar({ pricedDraft }: { pricedDraft: PricedDraft }): ReactE
           <Text variant="title" isNumeric numberOfLines={1} adjustsFontSizeToFit>
             {total}
           </Text>
-          <Text variant="caption" color="secondaryText">
+          <Text variant="caption" color="secondaryText" numberOfLines={1} adjustsFontSizeToFit>
             {getText(
               totals.proformaDiscountCents > 0 ? 'ordering.totalWithProforma' : 'orders.totalExcludingTax',
             )}
@@ -75,8 +76,9 @@ export function TotalsBar({ pricedDraft }: { pricedDraft: PricedDraft }): ReactE
 }
 
 const styles = StyleSheet.create({
-  // Half of the third bar shows, as a sign that the list scrolls.
+  // Half of the next bar shows, as a sign that the list scrolls.
   bars: { maxHeight: 100 },
+  shortBars: { maxHeight: 62 },
   singleBar: { maxHeight: 40 },
   barsContent: { gap: 6 },
 });
