@@ -6,6 +6,7 @@ import { LastUpdated } from '../../components/lists/LastUpdated';
 import { VirtualList } from '../../components/lists/VirtualList';
 import { Notice } from '../../components/Notice';
 import { useLocale } from '../../locales/LocaleProvider';
+import { useFocusedSelector } from '../../navigation/useFocusedSelector';
 import { refreshSession } from '../../session/refreshSession';
 import { useSession } from '../../session/SessionProvider';
 import { selectCatalogSyncedAtMs } from '../../store/catalog/selectors';
@@ -35,7 +36,7 @@ function StorageNotices(): ReactElement {
 export function DraftList(): ReactElement {
   const { getText } = useLocale();
   const session = useSession();
-  const drafts = useAppSelector(selectDrafts);
+  const drafts = useFocusedSelector(selectDrafts);
   const syncedAtMs = useAppSelector(selectCatalogSyncedAtMs);
 
   return (

@@ -8,8 +8,8 @@ import { Column } from '../../components/layout/Stack';
 import { ListRow } from '../../components/lists/ListRow';
 import { useLocale } from '../../locales/LocaleProvider';
 import { openTab } from '../../navigation/actions';
+import { useFocusedSelector } from '../../navigation/useFocusedSelector';
 import { selectDrafts } from '../../store/drafts/selectors';
-import { useAppSelector } from '../../store/hooks';
 import { MIN_TOUCH_SIZE } from '../../theme/metrics';
 import { DraftRow } from './DraftRow';
 import { SaveFailedNotice } from './SaveFailedNotice';
@@ -18,7 +18,7 @@ const MAX_ROW_COUNT = 3;
 
 export function RecentDrafts(): ReactElement {
   const { getText } = useLocale();
-  const drafts = useAppSelector(selectDrafts);
+  const drafts = useFocusedSelector(selectDrafts);
 
   return (
     <Column gap={4}>

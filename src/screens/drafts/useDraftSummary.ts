@@ -3,6 +3,7 @@ import type { DraftOrder } from '../../domain/draft';
 import { findSubmitBlocker } from '../../domain/submitBlocker';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useLocale } from '../../locales/LocaleProvider';
+import { useFocusedSelector } from '../../navigation/useFocusedSelector';
 import { selectIsCatalogReady } from '../../store/catalog/selectors';
 import { selectPlacedOrder, selectPricedDraft } from '../../store/drafts/selectors';
 import { useAppSelector } from '../../store/hooks';
@@ -21,7 +22,7 @@ export function useDraftSummary(draft: DraftOrder): DraftSummary {
   const { getText, formatMoney } = locale;
   const isOnline = useIsOnline();
   const isCatalogReady = useAppSelector(selectIsCatalogReady);
-  const pricedDraft = useAppSelector((state) => selectPricedDraft(state, draft.id));
+  const pricedDraft = useFocusedSelector((state) => selectPricedDraft(state, draft.id));
   const placedOrder = useAppSelector((state) => selectPlacedOrder(state, draft.id));
 
   function getStatus(): DraftSummary['status'] {

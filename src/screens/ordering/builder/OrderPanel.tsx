@@ -26,7 +26,7 @@ export function OrderPanel({ pricedDraft }: { pricedDraft: PricedDraft }): React
         subtitle={getText('orders.lineCount', { count: pricedDraft.draft.lines.length })}
         actions={<SaveIndicator />}
       />
-      <ReviewList pricedDraft={pricedDraft} />
+      <ReviewList draftId={pricedDraft.draft.id} />
       <Column style={styles.footer}>
         <ReviewFooter pricedDraft={pricedDraft} />
       </Column>

@@ -27,3 +27,13 @@ it.each([
     expect(getTotal()).toHaveTextContent(/€80\.00/);
   },
 );
+
+it('the builder shows the current total after a change in the review', async () => {
+  await launchSignedIn({ drafts: [buildDraft({ lines: [buildDraftLine()] })] });
+  await reviewDraft();
+  await pressButton('One more Product 1');
+
+  await pressButton('Back');
+
+  expect(getTotal()).toHaveTextContent(/€40\.00/);
+});

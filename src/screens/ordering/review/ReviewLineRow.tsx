@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Button } from '../../../components/Button';
 import { Fill, Row } from '../../../components/layout/Stack';
 import { ProductThumbnail } from '../../../components/ProductThumbnail';
@@ -17,10 +17,7 @@ interface LineRowProps<T> {
   item: T;
 }
 
-export const PricedLineRow = memo(function PricedLineRow({
-  draftId,
-  item,
-}: LineRowProps<PricedLine>): ReactElement {
+export function PricedLineRow({ draftId, item }: LineRowProps<PricedLine>): ReactElement {
   const { line, product, price, lineTotalCents, previousUnitPriceCents } = item;
   const styles = useStyles();
   const locale = useLocale();
@@ -60,7 +57,7 @@ export const PricedLineRow = memo(function PricedLineRow({
       </Fill>
     </Row>
   );
-});
+}
 
 export function FlaggedLineRow({
   draftId,

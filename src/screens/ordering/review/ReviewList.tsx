@@ -1,55 +1,49 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { StateMessage } from '../../../components/layout/StateMessage';
 import { VirtualList } from '../../../components/lists/VirtualList';
-import type { FlaggedLine, PricedDraft, PricedLine } from '../../../domain/draftPricing';
-import type { BrandProgress } from '../../../domain/totals';
 import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
 import { useLocale } from '../../../locales/LocaleProvider';
+import { useAppSelector } from '../../../store/hooks';
 import { radii } from '../../../theme/metrics';
 import { createThemedStyles } from '../../../theme/theme';
 import { TotalsCard } from '../../orders/TotalsCard';
 import { BrandMinimumBar } from '../shared/BrandMinimumBar';
+import { PricedDraftConsumer } from '../shared/PricedDraftConsumer';
 import { DeliveryFields } from './DeliveryFields';
+import { parseItemType, selectReviewItems } from './reviewItems';
 import { FlaggedLineRow, PricedLineRow } from './ReviewLineRow';
 
-type ReviewItem = BrandProgress | PricedLine | FlaggedLine;
-
-/** Lists the flagged lines first, then each brand followed by its lines. */
-function listReviewItems({ flaggedLines, pricedLines, totals }: PricedDraft): ReviewItem[] {
-  const itemsByBrandId = new Map<number, ReviewItem[]>(
-    totals.brands.map((brand) => [brand.brandId, [brand]]),
+function ReviewRow({ draftId, itemKey }: { draftId: string; itemKey: string }): ReactElement | null {
+  const styles = useStyles();
+  const item = useAppSelector((state) => selectReviewItems(state, draftId).get(itemKey), shallowEqual);
+  if (!item) return null;
+  if (!('line' in item))
+    return (
+      <View style={[styles.brand, item.missingCents > 0 && styles.unmetBrand]}>
+        <BrandMinimumBar {...item} />
+      </View>
+    );
+  return item.availability === 'available' ? (
+    <PricedLineRow draftId={draftId} item={item} />
+  ) : (
+    <FlaggedLineRow draftId={draftId} item={item} />
   );
-  for (const line of pricedLines) itemsByBrandId.get(line.brandId)?.push(line);
-  return [flaggedLines, ...itemsByBrandId.values()].flat();
 }
 
-export function ReviewList({ pricedDraft }: { pricedDraft: PricedDraft }): ReactElement {
-  const { draft, customer, deliveryZone } = pricedDraft;
-  const styles = useStyles();
+/** Each row selects its own item, so a quantity change does not render the list. */
+export const ReviewList = memo(function ReviewList({ draftId }: { draftId: string }): ReactElement {
   const { getText } = useLocale();
   const isShortWindow = useIsShortWindow();
-
-  function renderItem({ item }: { item: ReviewItem }): ReactElement {
-    if (!('line' in item))
-      return (
-        <View style={[styles.brand, item.missingCents > 0 && styles.unmetBrand]}>
-          <BrandMinimumBar {...item} />
-        </View>
-      );
-    return item.availability === 'available' ? (
-      <PricedLineRow draftId={draft.id} item={item} />
-    ) : (
-      <FlaggedLineRow draftId={draft.id} item={item} />
-    );
-  }
+  const itemKeys = useAppSelector((state) => [...selectReviewItems(state, draftId).keys()], shallowEqual);
 
   return (
     <VirtualList
-      data={listReviewItems(pricedDraft)}
-      renderItem={renderItem}
-      keyExtractor={(item) => ('line' in item ? `product:${item.line.productId}` : `brand:${item.brandId}`)}
-      getItemType={(item) => ('line' in item ? item.availability : 'brand')}
+      data={itemKeys}
+      renderItem={({ item }) => <ReviewRow draftId={draftId} itemKey={item} />}
+      keyExtractor={(itemKey) => itemKey}
+      getItemType={parseItemType}
       ListEmptyComponent={
         <StateMessage
           icon="cart-outline"
@@ -58,19 +52,23 @@ export function ReviewList({ pricedDraft }: { pricedDraft: PricedDraft }): React
         />
       }
       ListFooterComponent={
-        <>
-          <DeliveryFields
-            draftId={draft.id}
-            zone={deliveryZone}
-            allowedZones={customer.allowedZones}
-            note={draft.note}
-          />
-          {isShortWindow && <TotalsCard totals={pricedDraft.totals} />}
-        </>
+        <PricedDraftConsumer draftId={draftId}>
+          {({ draft, customer, deliveryZone, totals }) => (
+            <>
+              <DeliveryFields
+                draftId={draftId}
+                zone={deliveryZone}
+                allowedZones={customer.allowedZones}
+                note={draft.note}
+              />
+              {isShortWindow && <TotalsCard totals={totals} />}
+            </>
+          )}
+        </PricedDraftConsumer>
       }
     />
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors, tones }) => ({
   brand: {

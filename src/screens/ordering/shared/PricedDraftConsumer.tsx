@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { PricedDraft } from '../../../domain/draftPricing';
+import { useFocusedSelector } from '../../../navigation/useFocusedSelector';
 import { selectPricedDraft } from '../../../store/drafts/selectors';
-import { useAppSelector } from '../../../store/hooks';
 
 interface PricedDraftConsumerProps {
   draftId: string;
@@ -10,6 +10,6 @@ interface PricedDraftConsumerProps {
 
 /** Subscribes one part of a screen to the totals, so that the rest does not render on a quantity change. */
 export function PricedDraftConsumer({ draftId, children }: PricedDraftConsumerProps): ReactNode {
-  const pricedDraft = useAppSelector((state) => selectPricedDraft(state, draftId));
+  const pricedDraft = useFocusedSelector((state) => selectPricedDraft(state, draftId));
   return pricedDraft && children(pricedDraft);
 }
