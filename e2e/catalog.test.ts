@@ -126,7 +126,7 @@ test('a photo of another format that is named .jpg is converted to JPEG', async 
 
   const [image] = await saveProductImages(app, store);
 
-  expect((await store.client.get(image.src)).headers['content-type']).toBe('image/jpeg');
+  expect((await fetch(store.url + image.src)).headers.get('content-type')).toBe('image/jpeg');
 });
 
 test('a renamed non-image is refused', async ({ app, store }) => {
