@@ -6,7 +6,7 @@ interface Identity {
   /** "Marta Soler" for the username "marta.soler". */
   displayName: string;
   firstName: string;
-  /** The store's name, or its address while it has none. */
+  /** The store's name, or its address until the first sync. */
   storeName: string;
 }
 

@@ -11,8 +11,7 @@ const MAX_ABANDONED_CART_MINUTES = 365 * 24 * 60;
 export const PRICE_MODES: readonly PriceMode[] = ['percent', 'rates'];
 
 export const settingsSchema = object({
-  // A new store has no name, and its other settings can be saved without one. The server refuses to clear it.
-  storeName: buildNameSchema({ isOptional: true }),
+  storeName: buildNameSchema(),
   timeZone: string().required(),
   proformaDiscount: buildPercentSchema(),
   priceMode: string().oneOf(PRICE_MODES).required(),
