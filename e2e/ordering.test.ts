@@ -68,6 +68,7 @@ test('a submit whose reply is lost ends as one confirmed order', async ({ app, s
   const previousOrder = await fetchLatestOrder(store);
   await startOrder(app, /^Repeat at/);
   await app.route('**/orders', async (route) => {
+    if (route.request().method() !== 'POST') return route.continue();
     await route.fetch();
     await route.abort();
   });
