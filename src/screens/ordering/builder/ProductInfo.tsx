@@ -9,11 +9,11 @@ import { StockText } from '../shared/StockText';
 
 interface ProductHeadingProps {
   product: Product;
-  qty: number;
+  hasShortage: boolean;
   brandName?: string;
 }
 
-export function ProductHeading({ product, qty, brandName }: ProductHeadingProps): ReactElement {
+export function ProductHeading({ product, hasShortage, brandName }: ProductHeadingProps): ReactElement {
   return (
     <View>
       <Text variant="item">{product.name}</Text>
@@ -22,7 +22,7 @@ export function ProductHeading({ product, qty, brandName }: ProductHeadingProps)
         {product.stock !== null && (
           <>
             {' · '}
-            <StockText stock={product.stock} qty={qty} />
+            <StockText stock={product.stock} hasShortage={hasShortage} />
           </>
         )}
       </Text>

@@ -3,6 +3,7 @@ import { Button } from '../../../components/Button';
 import { Fill, Row } from '../../../components/layout/Stack';
 import { ProductThumbnail } from '../../../components/ProductThumbnail';
 import { calculateUnitPrice } from '../../../domain/pricing';
+import { exceedsStock } from '../../../domain/stock';
 import { useLocale } from '../../../locales/LocaleProvider';
 import type { Product } from '../../../services/api/schema';
 import { selectBrandsById } from '../../../store/catalog/selectors';
@@ -19,15 +20,33 @@ interface ProductRowProps {
   showsBrand: boolean;
 }
 
-/** Each row selects its own quantity, so a change renders no other row. */
+/** It selects the quantity itself, so a change renders nothing else in the list. */
+function QuantityControl({ draftId, product }: Omit<ProductRowProps, 'showsBrand'>): ReactElement {
+  const { getText } = useLocale();
+  const { addQty } = useLineEditor(draftId);
+  const qty = useAppSelector((state) => selectLine(state, draftId, product)?.qty ?? 0);
+
+  // The key drops typed text when the list reuses this row for another product.
+  if (qty > 0) return <QuantityStepper key={product.id} draftId={draftId} product={product} qty={qty} />;
+  return (
+    <Button
+      isCompact
+      icon="plus"
+      label={getText('common.add')}
+      accessibilityLabel={getText('ordering.addProduct', { name: product.name })}
+      onPress={() => addQty(product, 1)}
+    />
+  );
+}
+
 export const ProductRow = memo(function ProductRow({
   draftId,
   product,
   showsBrand,
 }: ProductRowProps): ReactElement {
-  const { getText } = useLocale();
-  const { addQty } = useLineEditor(draftId);
-  const qty = useAppSelector((state) => selectLine(state, draftId, product)?.qty ?? 0);
+  const hasShortage = useAppSelector((state) =>
+    exceedsStock(product, selectLine(state, draftId, product)?.qty ?? 0),
+  );
   const rules = useAppSelector((state) => selectDraftPricingRules(state, draftId));
   const brandName = useAppSelector((state) =>
     showsBrand ? selectBrandsById(state).get(product.brandId)?.name : undefined,
@@ -39,24 +58,13 @@ export const ProductRow = memo(function ProductRow({
       <Fill gap={2}>
         <Row>
           <Fill>
-            <ProductHeading product={product} qty={qty} brandName={brandName} />
+            <ProductHeading product={product} hasShortage={hasShortage} brandName={brandName} />
           </Fill>
           <CaseButton draftId={draftId} product={product} />
         </Row>
         <Row gap={4}>
           <Fill>{rules && <ProductPrice price={calculateUnitPrice(product, rules)} />}</Fill>
-          {qty > 0 ? (
-            // The key drops typed text when the list reuses this row for another product.
-            <QuantityStepper key={product.id} draftId={draftId} product={product} qty={qty} />
-          ) : (
-            <Button
-              isCompact
-              icon="plus"
-              label={getText('common.add')}
-              accessibilityLabel={getText('ordering.addProduct', { name: product.name })}
-              onPress={() => addQty(product, 1)}
-            />
-          )}
+          <QuantityControl draftId={draftId} product={product} />
         </Row>
       </Fill>
     </Row>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Hint } from '../../../components/Hint';
@@ -15,10 +15,22 @@ import { DraftNotices } from '../shared/DraftNotices';
 import { useDisabledReason } from '../shared/useDisabledReason';
 import { useSubmitDraft } from '../shared/useSubmitDraft';
 
+const ReviewButton = memo(function ReviewButton({ draftId }: { draftId: string }): ReactElement {
+  const navigation = useNavigation();
+  const { getText } = useLocale();
+  return (
+    <Button
+      isCompact
+      variant="outline"
+      label={getText('ordering.review')}
+      onPress={() => navigation.navigate('OrderReview', { draftId })}
+    />
+  );
+});
+
 /** The builder's footer on a phone. */
 export function TotalsBar({ pricedDraft }: { pricedDraft: PricedDraft }): ReactElement {
   const { draft, totals } = pricedDraft;
-  const navigation = useNavigation();
   const { getText, formatMoney } = useLocale();
   const isKeyboardVisible = useIsKeyboardVisible();
   const isShortWindow = useIsShortWindow();
@@ -57,12 +69,7 @@ export function TotalsBar({ pricedDraft }: { pricedDraft: PricedDraft }): ReactE
             )}
           </Text>
         </Fill>
-        <Button
-          isCompact
-          variant="outline"
-          label={getText('ordering.review')}
-          onPress={() => navigation.navigate('OrderReview', { draftId: draft.id })}
-        />
+        <ReviewButton draftId={draft.id} />
         <Button
           isCompact
           label={getText('submit.submit')}

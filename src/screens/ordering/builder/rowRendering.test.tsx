@@ -3,8 +3,12 @@ import { launchSignedIn } from '../../../../test/app/launch';
 import { getTotal, resumeDraft, reviewDraft } from '../../../../test/app/ordering';
 import { buildDraft, buildDraftLine, buildProduct } from '../../../../test/builders';
 import { ProductThumbnail } from '../../../components/ProductThumbnail';
+import { QuantityStepper } from '../shared/QuantityStepper';
 
-// The mock is not memoized, so it is called each time that its row renders.
+// The mocks are not memoized, so each is called whenever its parent renders.
+jest.mock('../shared/QuantityStepper', () => ({
+  QuantityStepper: jest.fn(jest.requireActual('../shared/QuantityStepper').QuantityStepper),
+}));
 jest.mock('../../../components/ProductThumbnail', () => ({ ProductThumbnail: jest.fn(() => null) }));
 
 it.each([
@@ -20,10 +24,15 @@ it.each([
     });
     await openScreen();
     ProductThumbnail.mockClear();
+    QuantityStepper.mockClear();
 
     await pressButton('One more Product 2');
 
-    expect(new Set(ProductThumbnail.mock.calls.map(([{ productId }]) => productId))).toEqual(new Set([2]));
+    const renderedIds = [
+      ...ProductThumbnail.mock.calls.map(([{ productId }]) => productId),
+      ...QuantityStepper.mock.calls.map(([{ product }]) => product.id),
+    ];
+    expect(new Set(renderedIds)).toEqual(new Set([2]));
     expect(getTotal()).toHaveTextContent(/€80\.00/);
   },
 );

@@ -5,6 +5,7 @@ import { ProductThumbnail } from '../../../components/ProductThumbnail';
 import { StatusBadge } from '../../../components/StatusBadge';
 import { Text } from '../../../components/Text';
 import type { FlaggedLine, PricedLine } from '../../../domain/draftPricing';
+import { exceedsStock } from '../../../domain/stock';
 import { useLocale } from '../../../locales/LocaleProvider';
 import { createThemedStyles } from '../../../theme/theme';
 import { describePriceSource } from '../../orders/describePriceSource';
@@ -43,8 +44,8 @@ export function PricedLineRow({ draftId, item }: LineRowProps<PricedLine>): Reac
             <Text variant="caption" color="primary">
               {describePriceSource(price, locale)}
             </Text>
-            {product.stock !== null && product.stock < line.qty && (
-              <StockText stock={product.stock} qty={line.qty} />
+            {product.stock !== null && exceedsStock(product, line.qty) && (
+              <StockText stock={product.stock} hasShortage />
             )}
             {previousUnitPriceCents !== null && (
               <Text variant="caption" weight="semibold" color="warningText">

@@ -1,5 +1,6 @@
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { TextInput } from 'react-native';
+import type { IconName } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/layout/Stack';
 import { showToast } from '../../../components/overlays/toast';
@@ -29,10 +30,27 @@ function resolveTypedQty({ text, initialQty }: TypedInput): number {
   return parseQuantityInput(text).value ?? initialQty;
 }
 
+interface StepButtonProps extends Omit<QuantityStepperProps, 'qty'> {
+  step: number;
+  icon: IconName;
+  label: string;
+}
+
+const StepButton = memo(function StepButton({
+  draftId,
+  product,
+  step,
+  icon,
+  label,
+}: StepButtonProps): ReactElement {
+  const { addQty } = useLineEditor(draftId);
+  return <IconButton icon={icon} label={label} onPress={() => addQty(product, step)} />;
+});
+
 export function QuantityStepper({ draftId, product, qty }: QuantityStepperProps): ReactElement {
   const styles = useStyles();
   const { getText } = useLocale();
-  const { setQty, addQty } = useLineEditor(draftId);
+  const { setQty } = useLineEditor(draftId);
   const [lastInput, setLastInput] = useState<TypedInput | null>(null);
   // Typed text is outdated once another control has changed the quantity.
   const input = lastInput && resolveTypedQty(lastInput) === qty ? lastInput : null;
@@ -51,10 +69,12 @@ export function QuantityStepper({ draftId, product, qty }: QuantityStepperProps)
 
   return (
     <Row gap={0} style={styles.stepper}>
-      <IconButton
+      <StepButton
+        draftId={draftId}
+        product={product}
         icon={qty === 1 ? 'trash-can-outline' : 'minus'}
         label={getText('ordering.decrease', { name })}
-        onPress={() => addQty(product, -1)}
+        step={-1}
       />
       <TextInput
         aria-label={getText('ordering.quantityOf', { name })}
@@ -69,10 +89,12 @@ export function QuantityStepper({ draftId, product, qty }: QuantityStepperProps)
         maxFontSizeMultiplier={1.15}
         style={[styles.input, text.length > MAX_FULL_SIZE_DIGIT_COUNT && styles.longInput]}
       />
-      <IconButton
+      <StepButton
+        draftId={draftId}
+        product={product}
         icon="plus"
         label={getText('ordering.increase', { name })}
-        onPress={() => addQty(product, 1)}
+        step={1}
       />
     </Row>
   );
