@@ -104,6 +104,24 @@ test('a toast in the builder stays above the products, the minimum bars and Subm
   expect(undoBox.y + undoBox.height).toBeLessThanOrEqual(scanBox.y);
 });
 
+test('fast searches raise no page error while the rows are being measured', async ({ app }) => {
+  await startOrder(app);
+
+  await app.getByRole('searchbox', { name: 'Name, SKU or EAN' }).evaluate(async (input) => {
+    const setValue = Object.getOwnPropertyDescriptor(HTMLInputElement.prototype, 'value').set;
+    const { style } = document.getElementById('root');
+    const resizeTimer = setInterval(() => (style.width = `${380 + Math.random() * 10}px`), 5);
+    for (let index = 0; index < 60; index += 1) {
+      setValue.call(input, index % 2 === 0 ? '' : 'MB-4220');
+      input.dispatchEvent(new Event('input', { bubbles: true }));
+      await new Promise((resolve) => setTimeout(resolve, 20 + index));
+    }
+    clearInterval(resizeTimer);
+  });
+
+  await expect(getButton(app, 'Add Bonito in olive oil 220 g')).toBeVisible();
+});
+
 test.describe('on a tablet', () => {
   test.use({ viewport: TABLET_VIEWPORT });
 

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { AddButton } from '../../components/AddButton';
 import { CustomerRow } from '../../components/CustomerRow';
 import { FilterChips } from '../../components/FilterChips';
@@ -11,6 +11,7 @@ import { NotificationBell } from '../../components/NotificationBell';
 import type { Option } from '../../components/Option';
 import { SearchField } from '../../components/SearchField';
 import { searchRecords } from '../../domain/search';
+import { useLocalSearch } from '../../hooks/useDebouncedSearch';
 import { useLocale } from '../../locales/LocaleProvider';
 import type { TabScreenProps } from '../../navigation/types';
 import type { CustomerStatus } from '../../services/api/schema';
@@ -27,7 +28,7 @@ export function CustomersScreen({
   const allCustomers = useAppSelector(selectCustomers);
   const status = route.params?.status;
   const [searchText, setSearchText] = useState('');
-  const query = useDeferredValue(searchText);
+  const query = useLocalSearch(searchText);
   const customers = useMemo(
     () => searchRecords(allCustomers, query).filter((customer) => !status || customer.status === status),
     [allCustomers, query, status],

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { AddButton } from '../../components/AddButton';
 import { BrandFilter } from '../../components/BrandFilter';
@@ -13,6 +13,7 @@ import { NotificationBell } from '../../components/NotificationBell';
 import { SearchField } from '../../components/SearchField';
 import { WriteButton } from '../../components/WriteButton';
 import { searchRecords } from '../../domain/search';
+import { useLocalSearch } from '../../hooks/useDebouncedSearch';
 import { useLocale } from '../../locales/LocaleProvider';
 import { useIsAdmin } from '../../queries/adminAccess';
 import type { ProductStatus } from '../../services/api/schema';
@@ -53,7 +54,7 @@ export function ProductsScreen(): ReactElement {
   // The chosen brand may have been deleted since.
   const brandId = useAppSelector(selectBrands).find(({ id }) => id === chosenBrandId)?.id ?? null;
   const [status, setStatus] = useState<ProductStatus | null>(null);
-  const query = useDeferredValue(searchText);
+  const query = useLocalSearch(searchText);
   const matches = useMemo(
     () =>
       searchRecords(products, query).filter(

@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { BrandFilter } from '../../../components/BrandFilter';
 import { Chip } from '../../../components/Chip';
 import { FilterChips } from '../../../components/FilterChips';
@@ -9,6 +9,7 @@ import {
   type ProductListItem,
 } from '../../../domain/productSections';
 import { searchRecords } from '../../../domain/search';
+import { useLocalSearch } from '../../../hooks/useDebouncedSearch';
 import { useLocale } from '../../../locales/LocaleProvider';
 import type { Customer } from '../../../services/api/schema';
 import {
@@ -35,7 +36,7 @@ export function ProductBrowser({ draftId, customer }: { draftId: string; custome
   const [searchText, setSearchText] = useState('');
   const [categoryId, setCategoryId] = useState<number | null>(null);
   const [isBoughtBeforeOnly, setIsBoughtBeforeOnly] = useState(false);
-  const query = useDeferredValue(searchText.trim());
+  const query = useLocalSearch(searchText);
 
   const productIds = isBoughtBeforeOnly ? customer.recentProductIds : null;
   const products = useMemo(

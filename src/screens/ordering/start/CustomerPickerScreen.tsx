@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { CustomerRow } from '../../../components/CustomerRow';
 import { Screen } from '../../../components/layout/Screen';
@@ -10,6 +10,7 @@ import { WriteButton } from '../../../components/WriteButton';
 import type { CatalogCustomer } from '../../../domain/catalog';
 import { findRecentCustomers } from '../../../domain/recentCustomers';
 import { searchRecords } from '../../../domain/search';
+import { useLocalSearch } from '../../../hooks/useDebouncedSearch';
 import { useLocale } from '../../../locales/LocaleProvider';
 import type { StackScreenProps } from '../../../navigation/types';
 import { selectCustomers } from '../../../store/catalog/selectors';
@@ -44,7 +45,7 @@ export function CustomerPickerScreen({
   const transferDraft = useTransferDraft(draftId);
   const customers = useAppSelector(selectCustomers);
   const [searchText, setSearchText] = useState('');
-  const query = useDeferredValue(searchText);
+  const query = useLocalSearch(searchText);
   const rows = useMemo(() => buildRows(customers, query), [customers, query]);
 
   function chooseCustomer(customer: CatalogCustomer): void {
