@@ -83,11 +83,12 @@ CREATE TABLE products (
     status TEXT NOT NULL CHECK (status IN ('publish', 'draft')),
     sort_name TEXT NOT NULL,
     search_text TEXT NOT NULL,
+    search_signature INTEGER NOT NULL, -- see text::build_search_signature
     updated_at TEXT NOT NULL
 ) STRICT;
 -- The trailing columns let a filtered search scan the index alone.
-CREATE INDEX products_by_name ON products (sort_name, id, search_text, status);
-CREATE INDEX products_by_brand ON products (brand_id, sort_name, id, search_text, status);
+CREATE INDEX products_by_name ON products (sort_name, id, search_signature, search_text, status);
+CREATE INDEX products_by_brand ON products (brand_id, sort_name, id, search_signature, search_text, status);
 CREATE INDEX products_by_updated_at ON products (updated_at);
 
 CREATE TABLE product_categories (
@@ -205,7 +206,7 @@ CREATE TABLE orders (
 ) STRICT;
 CREATE INDEX orders_by_created_at ON orders (created_at);
 CREATE INDEX orders_by_status ON orders (status, created_at);
-CREATE INDEX orders_by_customer ON orders (customer_id, created_at, id, status);
+CREATE INDEX orders_by_customer ON orders (customer_id, created_at, id, status, updated_at);
 CREATE INDEX orders_by_updated_at ON orders (updated_at);
 
 -- A line is a copy taken when the order is placed, so `brand_id` is not a foreign key.

@@ -16,15 +16,10 @@ CREATE TABLE tickets (
     created_at TEXT NOT NULL,
     updated_at TEXT NOT NULL
 ) STRICT;
-CREATE INDEX tickets_by_updated_at ON tickets (updated_at);
-CREATE INDEX tickets_by_status ON tickets (status, updated_at);
+-- The trailing columns let a search scan the index alone.
+CREATE INDEX tickets_by_updated_at ON tickets (updated_at, id, search_text, customer_id);
+CREATE INDEX tickets_by_status ON tickets (status, updated_at, id, search_text, customer_id);
 CREATE INDEX tickets_by_customer ON tickets (customer_id, updated_at);
-
-CREATE VIEW tickets_with_customer AS
-SELECT tickets.id, customer_id, name AS customer_name, company AS customer_company, subject,
-    tickets.search_text || ' ' || customers.search_text AS search_text,
-    tickets.status, tickets.created_at, tickets.updated_at
-FROM tickets JOIN customers ON customers.id = customer_id;
 
 CREATE TABLE ticket_messages (
     id INTEGER PRIMARY KEY AUTOINCREMENT,

@@ -25,7 +25,8 @@ CREATE TABLE notifications (
     event TEXT NOT NULL, -- JSON; the text is rendered in the reader's language
     CHECK ((user_id IS NULL) <> (customer_id IS NULL))
 ) STRICT;
-CREATE INDEX notifications_by_user ON notifications (user_id, id, read) WHERE user_id IS NOT NULL;
+CREATE INDEX notifications_by_user ON notifications (user_id, id, read, kind, updated_at)
+    WHERE user_id IS NOT NULL;
 CREATE INDEX notifications_by_customer ON notifications (customer_id, id) WHERE customer_id IS NOT NULL;
 
 CREATE TABLE devices (
@@ -68,6 +69,10 @@ CREATE TABLE push_messages (
     body TEXT NOT NULL,
     recipient_count INTEGER NOT NULL,
     device_count INTEGER NOT NULL,
+    -- The range of customer ids that have not been given the message yet. Empty once it is complete.
+    next_customer_id INTEGER NOT NULL DEFAULT 1,
+    last_customer_id INTEGER NOT NULL DEFAULT 0,
     sent_at TEXT NOT NULL,
     updated_at TEXT NOT NULL
 ) STRICT;
+CREATE INDEX push_messages_incomplete ON push_messages (id) WHERE next_customer_id <= last_customer_id;

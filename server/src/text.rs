@@ -19,6 +19,18 @@ pub fn build_search_text(fields: &[Option<&str>]) -> String {
     normalize_search_text(&present_fields.join(" "))
 }
 
+/// Sets one of 64 bits for each pair of adjacent bytes. A text's signature has every bit of each
+/// of its substrings, so one integer comparison rules out most rows that do not contain a term.
+pub fn build_search_signature(search_text: &str) -> i64 {
+    search_text
+        .as_bytes()
+        .windows(2)
+        .fold(0, |signature, pair| {
+            let bit_index = (u32::from(pair[0]) * 23 + u32::from(pair[1])) % i64::BITS;
+            signature | (1 << bit_index)
+        })
+}
+
 /// Builds a `*_key` column: equal for texts that differ only in case, in surrounding whitespace,
 /// or in a no-break space where the other has a space.
 pub fn build_unique_key(text: &str) -> String {

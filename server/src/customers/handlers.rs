@@ -7,7 +7,7 @@ use super::queries::{self, CUSTOMERS};
 use super::requests::{CustomerFilter, CustomerPatch, DiscountRequest, NewCustomer};
 use super::service;
 use crate::auth::StaffUser;
-use crate::database::{Page, PageParams};
+use crate::database::{Page, PageParams, RawRecord};
 use crate::error::ApiResult;
 use crate::http::{JsonBody, QueryParams};
 use crate::state::AppState;
@@ -23,7 +23,7 @@ pub async fn list_customers(
     state: Data<AppState>,
     QueryParams(filter): QueryParams<CustomerFilter>,
     QueryParams(page): QueryParams<PageParams>,
-) -> ApiResult<Json<Page<Customer>>> {
+) -> ApiResult<Json<Page<RawRecord>>> {
     queries::list_customers(state.database.reader(), &filter, &page)
         .await
         .map(Json)

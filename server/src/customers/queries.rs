@@ -5,7 +5,8 @@ use sqlx::{SqliteConnection, SqliteExecutor};
 use super::models::{Customer, CustomerStatus};
 use super::requests::{CustomerFilter, NewCustomer};
 use crate::database::{
-    ChangedResource, ListQuery, Page, PageParams, RecordSource, SortOrder, WriteTransaction,
+    ChangedResource, ListQuery, Page, PageParams, RawRecord, RecordSource, SortOrder,
+    WriteTransaction, parse_search_terms,
 };
 use crate::error::ApiResult;
 use crate::text::{build_search_text, build_unique_key, normalize_search_text};
@@ -41,10 +42,10 @@ pub async fn list_customers(
     executor: impl SqliteExecutor<'_>,
     filter: &CustomerFilter,
     page: &PageParams,
-) -> ApiResult<Page<Customer>> {
+) -> ApiResult<Page<RawRecord>> {
     let mut query = ListQuery::new(&CUSTOMERS, page)?;
     query.add_filter("status = ", filter.status);
-    query.add_search(filter.search.as_deref())?;
+    query.add_search_terms(&parse_search_terms(filter.search.as_deref())?);
     query.fetch_page(executor).await
 }
 

@@ -17,7 +17,7 @@ use tokio::sync::broadcast;
 
 pub use directory::{create_private_directory, create_private_file, restrict_data_directory};
 pub use paging::{ListQuery, Page, PageParams, parse_search_terms};
-pub use records::{RecordSource, SortOrder, map_unique_violation};
+pub use records::{RawRecord, RecordSource, SortOrder, map_unique_violation};
 pub use transaction::{ChangedResource, WriteTransaction};
 
 use self::directory::lock_data_directory;
@@ -28,8 +28,6 @@ use crate::time::Clock;
 
 pub const DATABASE_FILE_NAME: &str = "granel.db";
 const READ_CONNECTION_COUNT: u32 = 4;
-/// Holds the pages that a large import changes, which would otherwise be written several times.
-const WRITE_CACHE_KIB: u32 = 64 * 1024;
 const CHANGE_CHANNEL_CAPACITY: usize = 1_024;
 
 #[derive(Clone)]
@@ -67,7 +65,8 @@ impl Database {
             .clone()
             .journal_mode(SqliteJournalMode::Wal)
             .synchronous(SqliteSynchronous::Full)
-            .pragma("cache_size", format!("-{WRITE_CACHE_KIB}"))
+            // Otherwise a large import writes its changed pages several times before it commits.
+            .pragma("cache_spill", "OFF")
             .foreign_keys(true);
         let write_pool = build_pool(1, write_options);
         apply_migrations(&write_pool, &path).await?;

@@ -50,7 +50,8 @@ impl<T> Page<T> {
     }
 }
 
-/// Builds the single statement that reads a page.
+/// Builds the single statement that reads a page. Its subquery selects only the page's ids, which
+/// an index can answer alone, and the outer query builds their records.
 pub struct ListQuery {
     builder: QueryBuilder<Sqlite>,
     table: &'static str,
@@ -75,7 +76,7 @@ impl ListQuery {
         } = source;
         let mut builder = QueryBuilder::new(format!(
             "SELECT json_group_array(json_array(CAST({sort_column} AS TEXT), id, {record_json}))
-             FROM (SELECT * FROM {table} WHERE TRUE"
+             FROM (SELECT id FROM {table} WHERE TRUE"
         ));
         if let Some(cursor) = &params.cursor {
             // The cursor lies after `updated_since`, so it is the only bound that the index needs.
@@ -113,14 +114,13 @@ impl ListQuery {
         }
     }
 
-    /// Requires each term of `search` to occur in the `search_text` column.
-    pub fn add_search(&mut self, search: Option<&str>) -> ApiResult<()> {
-        for term in parse_search_terms(search.unwrap_or_default())? {
+    /// Requires each of `terms` to occur in the `search_text` column.
+    pub fn add_search_terms(&mut self, terms: &[String]) {
+        for term in terms {
             self.add_condition("instr(search_text, ")
                 .push_bind(term)
                 .push(")");
         }
-        Ok(())
     }
 
     pub async fn fetch_page<T>(mut self, executor: impl SqliteExecutor<'_>) -> ApiResult<Page<T>>
@@ -141,7 +141,7 @@ impl ListQuery {
                 " ORDER BY {sort_column} {sort_direction}, id {sort_direction} LIMIT "
             ))
             .push_bind(limit)
-            .push(format!(" + 1) AS {table}"))
+            .push(format!(" + 1) CROSS JOIN {table} USING (id)"))
             .build_query_scalar()
             .fetch_one(executor)
             .await?;
@@ -158,7 +158,8 @@ impl ListQuery {
 }
 
 /// Validates a `search` parameter and splits it into normalized terms.
-pub fn parse_search_terms(search: &str) -> ApiResult<Vec<String>> {
+pub fn parse_search_terms(search: Option<&str>) -> ApiResult<Vec<String>> {
+    let search = search.unwrap_or_default();
     validate_text(search, MAX_NAME_LENGTH).map_err(|error| error.into_api_error("search"))?;
     Ok(normalize_search_text(search)
         .split_whitespace()

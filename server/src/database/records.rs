@@ -4,12 +4,16 @@
 //! One JSON value carries a whole page, child rows included, in a single crossing.
 
 use serde::de::DeserializeOwned;
+use serde_json::value::RawValue;
 use sqlx::types::Json;
 use sqlx::{AssertSqlSafe, SqliteExecutor};
 
 use super::{ChangedResource, WriteTransaction};
 use crate::error::{ApiError, ApiResult};
 use crate::validation::Violation;
+
+/// A record as SQLite built it, for a reply that passes it on without reading its fields.
+pub type RawRecord = Box<RawValue>;
 
 /// A list's default order, by the named column and then by `id`.
 #[derive(Clone, Copy)]

@@ -3,8 +3,8 @@
 use std::ops::RangeInclusive;
 
 use serde::Deserialize;
-use sqlx::SqliteExecutor;
 use sqlx::types::Json;
+use sqlx::{AssertSqlSafe, SqliteExecutor};
 
 use super::Event;
 use super::acknowledgements::cancel_deliveries;
@@ -68,6 +68,14 @@ impl StoredNotification {
     }
 }
 
+/// Returns the column that names a notification's recipient, and its value for `account_id`.
+fn get_account_column(account_id: AccountId) -> (&'static str, i64) {
+    match account_id {
+        AccountId::Staff(id) => ("user_id", id),
+        AccountId::Customer(id) => ("customer_id", id),
+    }
+}
+
 pub async fn list_notifications(
     executor: impl SqliteExecutor<'_>,
     session: &AuthSession,
@@ -80,10 +88,11 @@ pub async fn list_notifications(
         None => &NOTIFICATIONS,
     };
     let mut query = ListQuery::new(source, page)?;
-    match session.account.id() {
-        AccountId::Staff(id) => query.add_condition("user_id = ").push_bind(id),
-        AccountId::Customer(id) => query.add_condition("customer_id = ").push_bind(id),
-    };
+    let (account_column, id) = get_account_column(session.account.id());
+    query
+        .add_condition(account_column)
+        .push(" = ")
+        .push_bind(id);
     query.add_filter("id > ", filter.after_id);
     query.add_filter("kind = ", filter.kind);
     let page: Page<StoredNotification> = query.fetch_page(executor).await?;
@@ -122,19 +131,22 @@ pub async fn mark_notifications_read(
 ) -> ApiResult<()> {
     request.validate_fields().into_result()?;
     let mut transaction = database.begin_write().await?;
-    let read_ids: Vec<i64> = sqlx::query_scalar(
-        "UPDATE notifications SET read = TRUE, updated_at = ?
-         WHERE (user_id = ? OR customer_id = ?) AND NOT read
-             AND (id <= ? OR id IN (SELECT value FROM json_each(?)))
-         RETURNING id",
-    )
-    .bind(transaction.updated_at())
-    .bind(account_id.user_id())
-    .bind(account_id.customer_id())
-    .bind(request.up_to_id)
-    .bind(Json(request.ids.unwrap_or_default()))
-    .fetch_all(transaction.connection())
-    .await?;
+    let (account_column, id) = get_account_column(account_id);
+    let sql = format!(
+        "UPDATE notifications SET read = TRUE, updated_at = ?1 WHERE id IN (
+             SELECT id FROM notifications WHERE {account_column} = ?2 AND NOT read AND id <= ?3
+             UNION ALL
+             SELECT id FROM notifications WHERE {account_column} = ?2 AND NOT read
+                 AND id IN (SELECT value FROM json_each(?4)))
+         RETURNING id"
+    );
+    let read_ids: Vec<i64> = sqlx::query_scalar(AssertSqlSafe(sql))
+        .bind(transaction.updated_at())
+        .bind(id)
+        .bind(request.up_to_id)
+        .bind(Json(request.ids.unwrap_or_default()))
+        .fetch_all(transaction.connection())
+        .await?;
     if read_ids.is_empty() {
         return Ok(());
     }

@@ -6,7 +6,7 @@ use super::queries::{self, ORDERS};
 use super::requests::{NewOrder, OrderFilter, OrderPatch};
 use super::service;
 use crate::auth::StaffUser;
-use crate::database::{Page, PageParams};
+use crate::database::{Page, PageParams, RawRecord};
 use crate::error::ApiResult;
 use crate::http::{IdempotencyKey, JsonBody, QueryParams};
 use crate::state::AppState;
@@ -23,7 +23,7 @@ pub async fn list_orders(
     user: StaffUser,
     QueryParams(filter): QueryParams<OrderFilter>,
     QueryParams(page): QueryParams<PageParams>,
-) -> ApiResult<Json<Page<OrderSummary>>> {
+) -> ApiResult<Json<Page<RawRecord>>> {
     queries::list_orders(state.database.reader(), &user.into(), &filter, &page)
         .await
         .map(Json)

@@ -1,6 +1,7 @@
+use serde::de::DeserializeOwned;
 use sqlx::{SqliteExecutor, SqlitePool};
 
-use super::models::{OrderAuthor, OrderSummary};
+use super::models::OrderAuthor;
 use super::requests::OrderFilter;
 use super::search::resolve_search;
 use crate::database::{ChangedResource, ListQuery, Page, PageParams, RecordSource, SortOrder};
@@ -41,12 +42,12 @@ const ORDER_SUMMARIES: RecordSource = RecordSource {
 };
 
 /// `caller` scopes the `idempotency_key` filter only, since keys belong to an account.
-pub async fn list_orders(
+pub async fn list_orders<T: DeserializeOwned + Send + Unpin + 'static>(
     pool: &SqlitePool,
     caller: &OrderAuthor,
     filter: &OrderFilter,
     page: &PageParams,
-) -> ApiResult<Page<OrderSummary>> {
+) -> ApiResult<Page<T>> {
     let mut query = ListQuery::new(&ORDER_SUMMARIES, page)?;
     let search = resolve_search(pool, filter.search.as_deref().unwrap_or_default()).await?;
     if let Some(search) = &search {

@@ -10,6 +10,7 @@ use crate::database::{ChangedResource, WriteTransaction};
 use crate::error::ApiResult;
 
 const MAX_RECENT_PRODUCTS: usize = 200;
+const REBUILD_ORDER_COUNT: i64 = 200;
 
 /// Moves a new order's products to the front of the list, without reading the order history.
 pub async fn add_recent_products(
@@ -21,17 +22,19 @@ pub async fn add_recent_products(
     store_recent_products(transaction, quote.customer.id, product_ids).await
 }
 
-/// Rebuilds the list from the order history, after a cancellation.
+/// Rebuilds the list from the customer's latest orders, after a cancellation.
 pub async fn rebuild_recent_products(
     transaction: &mut WriteTransaction,
     customer_id: i64,
 ) -> ApiResult<()> {
     let Json(product_ids) = sqlx::query_scalar(
         "SELECT json_group_array(product_id ORDER BY order_id DESC, position)
-         FROM orders JOIN order_lines ON order_id = orders.id
-         WHERE customer_id = ? AND status <> 'cancelled'",
+         FROM order_lines WHERE order_id IN (
+             SELECT id FROM orders WHERE customer_id = ? AND status <> 'cancelled'
+             ORDER BY created_at DESC LIMIT ?)",
     )
     .bind(customer_id)
+    .bind(REBUILD_ORDER_COUNT)
     .fetch_one(transaction.connection())
     .await?;
     store_recent_products(transaction, customer_id, product_ids).await

@@ -42,7 +42,7 @@ pub async fn resolve_search(
     executor: impl SqliteExecutor<'_>,
     search: &str,
 ) -> ApiResult<Option<OrderSearch>> {
-    let terms = parse_search_terms(search)?;
+    let terms = parse_search_terms(Some(search))?;
     if terms.is_empty() {
         return Ok(None);
     }

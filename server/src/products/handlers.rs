@@ -5,7 +5,7 @@ use super::models::Product;
 use super::queries::{self, PRODUCTS};
 use super::requests::{NewProduct, ProductFilter, ProductPatch};
 use super::service::save_product;
-use crate::database::{Page, PageParams};
+use crate::database::{Page, PageParams, RawRecord};
 use crate::error::ApiResult;
 use crate::http::{JsonBody, QueryParams};
 use crate::state::AppState;
@@ -21,7 +21,7 @@ pub async fn list_products(
     state: Data<AppState>,
     QueryParams(filter): QueryParams<ProductFilter>,
     QueryParams(page): QueryParams<PageParams>,
-) -> ApiResult<Json<Page<Product>>> {
+) -> ApiResult<Json<Page<RawRecord>>> {
     queries::list_products(state.database.reader(), &filter, &page)
         .await
         .map(Json)

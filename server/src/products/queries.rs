@@ -1,3 +1,4 @@
+use serde::de::DeserializeOwned;
 use serde_json::Value;
 use sqlx::types::Json;
 use sqlx::{SqliteConnection, SqliteExecutor};
@@ -5,9 +6,11 @@ use sqlx::{SqliteConnection, SqliteExecutor};
 use super::models::Product;
 use super::requests::{NewProduct, ProductFilter};
 use crate::barcode::{extract_gtin, pad_to_gtin};
-use crate::database::{ChangedResource, ListQuery, Page, PageParams, RecordSource, SortOrder};
+use crate::database::{
+    ChangedResource, ListQuery, Page, PageParams, RecordSource, SortOrder, parse_search_terms,
+};
 use crate::error::ApiResult;
-use crate::text::build_unique_key;
+use crate::text::{build_search_signature, build_unique_key};
 use crate::validation::{FieldErrors, Violation};
 
 pub const PRODUCTS: RecordSource = RecordSource {
@@ -32,15 +35,22 @@ pub const PRODUCTS: RecordSource = RecordSource {
     resource: ChangedResource::Products,
 };
 
-pub async fn list_products(
+pub async fn list_products<T: DeserializeOwned + Send + Unpin + 'static>(
     executor: impl SqliteExecutor<'_>,
     filter: &ProductFilter,
     page: &PageParams,
-) -> ApiResult<Page<Product>> {
+) -> ApiResult<Page<T>> {
     let mut query = ListQuery::new(&PRODUCTS, page)?;
+    let terms = parse_search_terms(filter.search.as_deref())?;
+    for term in &terms {
+        query
+            .add_condition("NOT (~search_signature & ")
+            .push_bind(build_search_signature(term))
+            .push(")");
+    }
+    query.add_search_terms(&terms);
     query.add_filter("status = ", filter.status);
     query.add_filter("brand_id = ", filter.brand_id);
-    query.add_search(filter.search.as_deref())?;
     if let Some(category_id) = filter.category_id {
         query.add_condition("id IN (WITH RECURSIVE subtree (id) AS (SELECT ").push_bind(category_id).push(
             " UNION SELECT categories.id FROM categories JOIN subtree ON parent_id = subtree.id)

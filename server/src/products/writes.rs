@@ -8,7 +8,9 @@ use super::requests::NewProduct;
 use crate::barcode::pad_to_gtin;
 use crate::database::{ChangedResource, WriteTransaction};
 use crate::error::ApiResult;
-use crate::text::{build_search_text, build_unique_key, normalize_search_text};
+use crate::text::{
+    build_search_signature, build_search_text, build_unique_key, normalize_search_text,
+};
 
 #[derive(Serialize)]
 struct ProductColumns<'a> {
@@ -25,6 +27,7 @@ struct ProductColumns<'a> {
     status: ProductStatus,
     sort_name: String,
     search_text: String,
+    search_signature: i64,
 }
 
 /// Inserts or updates validated `(id, product)` pairs.
@@ -40,16 +43,17 @@ pub async fn upsert_products(
              units_per_case = value ->> 'units_per_case', updated_at = ?
          FROM jsonb_each(?) WHERE products.id = value ->> 'id'",
         "INSERT INTO products (id, name, sku, sku_key, ean, gtin, brand_id, price_cents, stock,
-             units_per_case, status, sort_name, search_text, updated_at)
+             units_per_case, status, sort_name, search_text, search_signature, updated_at)
          SELECT value ->> 'id', value ->> 'name', value ->> 'sku', value ->> 'sku_key',
              value ->> 'ean', value ->> 'gtin', value ->> 'brand_id', value ->> 'price_cents',
              value ->> 'stock', value ->> 'units_per_case', value ->> 'status',
-             value ->> 'sort_name', value ->> 'search_text', ?
+             value ->> 'sort_name', value ->> 'search_text', value ->> 'search_signature', ?
          FROM jsonb_each(?) WHERE TRUE
          ON CONFLICT (id) DO UPDATE SET name = excluded.name, sku = excluded.sku,
              sku_key = excluded.sku_key, ean = excluded.ean, gtin = excluded.gtin,
              brand_id = excluded.brand_id, status = excluded.status,
-             sort_name = excluded.sort_name, search_text = excluded.search_text
+             sort_name = excluded.sort_name, search_text = excluded.search_text,
+             search_signature = excluded.search_signature
          WHERE (name, sku, ean, brand_id, status) IS NOT
              (excluded.name, excluded.sku, excluded.ean, excluded.brand_id, excluded.status)",
     ] {
@@ -102,6 +106,7 @@ async fn replace_child_rows(
 
 fn build_columns((id, product): &(i64, NewProduct)) -> ProductColumns<'_> {
     let ean = product.ean.as_deref();
+    let search_text = build_search_text(&[Some(&product.name), Some(&product.sku), ean]);
     ProductColumns {
         id: *id,
         price_cents: product.price.cents(),
@@ -115,6 +120,7 @@ fn build_columns((id, product): &(i64, NewProduct)) -> ProductColumns<'_> {
         brand_id: product.brand_id,
         status: product.status,
         sort_name: normalize_search_text(&product.name),
-        search_text: build_search_text(&[Some(&product.name), Some(&product.sku), ean]),
+        search_signature: build_search_signature(&search_text),
+        search_text,
     }
 }

@@ -32,7 +32,7 @@ pub async fn list_storefront_products(
     QueryParams(page): QueryParams<PageParams>,
 ) -> ApiResult<Json<Page<StorefrontProduct>>> {
     let mut snapshot = state.database.reader().begin().await?;
-    let products = list_products(&mut *snapshot, &filter.into(), &page).await?;
+    let products: Page<Product> = list_products(&mut *snapshot, &filter.into(), &page).await?;
     let customer = CUSTOMERS.get_record(&mut *snapshot, customer.id).await?;
     let rules = load_pricing_rules(&mut snapshot).await?;
     Ok(Json(products.map_items(|product| {

@@ -6,31 +6,34 @@ use super::requests::TicketFilter;
 use crate::auth::Account;
 use crate::database::{
     ChangedResource, ListQuery, Page, PageParams, RecordSource, SortOrder, WriteTransaction,
+    parse_search_terms,
 };
 use crate::error::{ApiError, ApiResult};
 use crate::text::normalize_search_text;
 
 pub const TICKETS: RecordSource = RecordSource {
     record_name: "ticket",
-    table: "tickets_with_customer",
+    table: "tickets",
     record_json: "json_object(
-        'id', id, 'customerId', customer_id, 'customerName', customer_name,
-        'customerCompany', customer_company, 'subject', subject, 'status', status,
+        'id', id, 'customerId', customer_id, 'subject', subject, 'status', status,
+        'customerName', (SELECT name FROM customers WHERE id = customer_id),
+        'customerCompany', (SELECT company FROM customers WHERE id = customer_id),
         'createdAt', created_at, 'updatedAt', updated_at,
         'messages', json((
             SELECT json_group_array(json(record_json) ORDER BY id)
-            FROM ticket_messages WHERE ticket_id = tickets_with_customer.id)))",
+            FROM ticket_messages WHERE ticket_id = tickets.id)))",
     sort_order: SortOrder::Descending("updated_at"),
     resource: ChangedResource::Tickets,
 };
 
 pub const TICKET_SUMMARIES: RecordSource = RecordSource {
     record_json: "json_object(
-        'id', id, 'customerId', customer_id, 'customerName', customer_name,
-        'customerCompany', customer_company, 'subject', subject, 'status', status,
+        'id', id, 'customerId', customer_id, 'subject', subject, 'status', status,
+        'customerName', (SELECT name FROM customers WHERE id = customer_id),
+        'customerCompany', (SELECT company FROM customers WHERE id = customer_id),
         'createdAt', created_at, 'updatedAt', updated_at,
         'lastMessage', json((
-            SELECT record_json FROM ticket_messages WHERE ticket_id = tickets_with_customer.id
+            SELECT record_json FROM ticket_messages WHERE ticket_id = tickets.id
             ORDER BY id DESC LIMIT 1)))",
     ..TICKETS
 };
@@ -53,7 +56,14 @@ pub async fn list_tickets(
     let mut query = ListQuery::new(&TICKET_SUMMARIES, page)?;
     query.add_filter("customer_id = ", customer_id);
     query.add_filter("status = ", filter.status);
-    query.add_search(filter.search.as_deref())?;
+    for term in parse_search_terms(filter.search.as_deref())? {
+        query
+            .add_condition("(instr(search_text, ")
+            .push_bind(&term)
+            .push(") OR customer_id IN (SELECT id FROM customers WHERE instr(search_text, ")
+            .push_bind(&term)
+            .push(")))");
+    }
     query.fetch_page(executor).await
 }
 

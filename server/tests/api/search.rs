@@ -1,3 +1,5 @@
+use granel_server::text::build_search_signature;
+use proptest::prelude::*;
 use serde_json::{Value, json};
 
 use crate::support::*;
@@ -100,5 +102,28 @@ async fn matches_nothing_for_an_empty_or_partial_code() {
 
     for code in ["", " ", "AB-12", "84123450"] {
         assert!(find_names(&server, "scanned_code", code).await.is_empty());
+    }
+}
+
+#[tokio::test]
+async fn finds_a_product_by_its_new_name() {
+    let server = spawn_catalog_server().await;
+
+    server
+        .admin
+        .update_record("/products", 1, json!({ "name": "Bonito" }))
+        .await;
+
+    assert_eq!(find_names(&server, "search", "bonito").await, ["Bonito"]);
+}
+
+proptest! {
+    #![proptest_config(build_proptest_config())]
+
+    #[test]
+    fn a_signature_has_every_bit_of_a_substring(prefix: String, term: String, suffix: String) {
+        let text_signature = build_search_signature(&format!("{prefix}{term}{suffix}"));
+
+        prop_assert_eq!(build_search_signature(&term) & !text_signature, 0);
     }
 }
