@@ -29,6 +29,9 @@ use crate::time::Clock;
 /// Long enough that a phone does not repeat the TLS handshake between two screens.
 const KEEP_ALIVE_TIMEOUT: Duration = Duration::from_secs(75);
 
+/// SQLite, hashing, compression and file work run on other threads, so more workers only cost memory.
+const WORKER_COUNT: usize = 2;
+
 pub struct ApiServer {
     pub address: SocketAddr,
     pub state: Data<AppState>,
@@ -66,6 +69,7 @@ impl ApiServer {
                 .wrap(from_fn(log_request))
         })
         .shutdown_signal(build_shutdown_signal(state.clone())?)
+        .workers(WORKER_COUNT)
         .keep_alive(KEEP_ALIVE_TIMEOUT)
         .tcp_nodelay(true);
         let server = match tls_config {
