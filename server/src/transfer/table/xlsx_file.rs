@@ -1,10 +1,11 @@
 //! Reads an `.xlsx` workbook cell by cell, so that the range a sheet claims allocates nothing.
 
 use std::fmt::Display;
-use std::io::{self, Cursor, Read};
+use std::io::{Cursor, Read};
 use std::iter::from_fn;
 
 use calamine::{DataRef, Reader, SheetType, SheetVisible, Xlsx, XlsxError};
+use memchr::memmem;
 use zip::ZipArchive;
 
 use super::cell::{Cell, PositionedCell};
@@ -19,16 +20,27 @@ use crate::validation::{FieldErrorCode, MAX_NAME_LENGTH};
 
 type Workbook<'a> = Xlsx<Cursor<&'a [u8]>>;
 
+/// Each of these costs another pass over the sheet, and most files have neither.
+#[derive(Default)]
+struct WorkbookFeatures {
+    has_formulas: bool,
+    has_merged_cells: bool,
+}
+
 pub fn read_table(bytes: &[u8], finder: &HeaderFinder) -> ApiResult<Table> {
-    check_archive(bytes)?;
+    let features = inspect_archive(bytes)?;
     let mut workbook = Xlsx::new(Cursor::new(bytes)).map_err(build_unreadable_error)?;
     let (sheet_name, header) = find_sheet_and_header(&mut workbook, finder)?;
     let mut table = Table::new(header)?;
     for cell in read_cells(&mut workbook, &sheet_name)? {
         table.add_cell(cell?)?;
     }
-    add_formulas_without_result(&mut workbook, &sheet_name, &mut table)?;
-    fill_merged_cells(&mut workbook, &sheet_name, &mut table)?;
+    if features.has_formulas {
+        add_formulas_without_result(&mut workbook, &sheet_name, &mut table)?;
+    }
+    if features.has_merged_cells {
+        fill_merged_cells(&mut workbook, &sheet_name, &mut table)?;
+    }
     Ok(table)
 }
 
@@ -40,20 +52,28 @@ pub fn build_compound_file_error(bytes: &[u8]) -> ApiError {
 }
 
 /// Measures the parts by unpacking them, since an archive can declare false sizes.
-fn check_archive(bytes: &[u8]) -> ApiResult<()> {
+fn inspect_archive(bytes: &[u8]) -> ApiResult<WorkbookFeatures> {
     let mut archive = ZipArchive::new(Cursor::new(bytes)).map_err(build_unreadable_error)?;
     let mut byte_count = 0;
     let mut is_workbook = false;
+    let mut features = WorkbookFeatures::default();
     for index in 0..archive.len() {
         let part = archive.by_index(index).map_err(build_unreadable_error)?;
         is_workbook |= part.name_raw().ends_with(b"workbook.xml");
-        let mut limited_part = part.take((MAX_CONTENT_BYTES - byte_count) as u64 + 1);
-        byte_count +=
-            io::copy(&mut limited_part, &mut io::sink()).map_err(build_unreadable_error)? as usize;
+        let mut content = Vec::new();
+        byte_count += part
+            .take((MAX_CONTENT_BYTES - byte_count) as u64 + 1)
+            .read_to_end(&mut content)
+            .map_err(build_unreadable_error)?;
         check_size_limit(byte_count, MAX_CONTENT_BYTES, "bytes when unpacked")?;
+
+        let contains_text = |text: &str| memmem::find(&content, text.as_bytes()).is_some();
+        // A formula's closing tag may have a namespace prefix.
+        features.has_formulas |= contains_text("</f>") || contains_text(":f>");
+        features.has_merged_cells |= contains_text("mergeCell");
     }
     if is_workbook {
-        Ok(())
+        Ok(features)
     } else {
         Err(build_unsupported_type_error())
     }
